@@ -1,0 +1,48 @@
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
+
+import { Dialog, DialogActions } from './Dialog';
+import { Text } from './Text';
+
+interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+}
+
+const useConfirmationStore = create<{ confirmation: Confirmation | null }>(() => ({
+  confirmation: null,
+}));
+
+/** Asks the user to confirm a destructive action, and calls `onConfirm` if they do. */
+export function requestConfirmation(confirmation: Confirmation): void {
+  Keyboard.dismiss();
+  useConfirmationStore.setState({ confirmation });
+}
+
+function closeConfirmation(): void {
+  useConfirmationStore.setState({ confirmation: null });
+}
+
+export function ConfirmationHost() {
+  const confirmation = useConfirmationStore((state) => state.confirmation);
+  if (!confirmation) return null;
+
+  return (
+    <Dialog title={confirmation.title} onClose={closeConfirmation}>
+      <Text tone="secondary">{confirmation.message}</Text>
+      <DialogActions
+        isDestructive
+        confirmLabel={confirmation.confirmLabel}
+        cancelLabel={confirmation.cancelLabel}
+        onCancel={closeConfirmation}
+        onConfirm={() => {
+          closeConfirmation();
+          confirmation.onConfirm();
+        }}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,15 @@
+import { Image } from 'expo-image';
+
+interface LogoProps {
+  size: number;
+}
+
+export function Logo({ size }: LogoProps) {
+  return (
+    <Image
+      alt="Tuckaway logo"
+      source={require('../../assets/splash-icon.png')}
+      style={{ width: size, height: size }}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import * as Clipboard from 'expo-clipboard';
+
+import { playSelectionHaptic } from './haptics';
+import { showToast } from './ToastHost';
+
+/** Copies `text` and confirms it with a toast that names `subject`. */
+export async function copyText(text: string, subject: string): Promise<void> {
+  await Clipboard.setStringAsync(text);
+  playSelectionHaptic();
+  showToast('success', `${subject} copied`);
+}

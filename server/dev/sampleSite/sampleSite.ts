@@ -1,0 +1,46 @@
+import { once } from 'node:events';
+import { readdir } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import path from 'node:path';
+import express from 'express';
+import sharp from 'sharp';
+
+const HOST = '127.0.0.1';
+const PUBLIC_DIRECTORY = path.join(import.meta.dirname, 'public');
+const COVER_DIRECTORY = path.join(import.meta.dirname, 'covers');
+const COVER_JPEG_QUALITY = 90;
+
+export interface SampleSite {
+  origin: string;
+  close(): Promise<void>;
+}
+
+/** Serves the sample pages, videos and covers on loopback. A `port` of 0 selects a free port. */
+export async function startSampleSite(port: number): Promise<SampleSite> {
+  const app = express();
+  app.use(express.static(PUBLIC_DIRECTORY, { extensions: ['html'] }));
+
+  // The covers are drawn as SVG, and served as JPEG like the og:image of a real site.
+  for (const fileName of await readdir(COVER_DIRECTORY)) {
+    app.get(`/covers/${path.parse(fileName).name}.jpg`, async (_request, response) => {
+      const cover = sharp(path.join(COVER_DIRECTORY, fileName));
+      response.type('jpg').send(await cover.jpeg({ quality: COVER_JPEG_QUALITY }).toBuffer());
+    });
+  }
+
+  const server = createServer(app).listen(port, HOST);
+  await once(server, 'listening');
+  const address = server.address();
+  if (address === null || typeof address === 'string') {
+    throw new Error(`The sample site has no TCP address for port ${port}`);
+  }
+
+  return {
+    origin: `http://${HOST}:${address.port}`,
+    async close() {
+      server.close();
+      server.closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}

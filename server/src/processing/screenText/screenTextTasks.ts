@@ -1,0 +1,37 @@
+import { setPriority } from 'node:os';
+import sharp from 'sharp';
+import workerpool from 'workerpool';
+import { MEDIA_PRIORITY } from '../video/ffmpeg.js';
+import type { RgbImage } from './rgbImage.js';
+import type { TextBox, TextRow } from './textBox.js';
+import { loadTextDetector } from './textDetector.js';
+import { loadTextRecognizer } from './textRecognizer.js';
+
+/** Bounds the time that a frame full of tiny text can take. The tallest rows are read. */
+const MAX_BOX_COUNT = 150;
+
+setPriority(MEDIA_PRIORITY);
+sharp.cache(false);
+sharp.concurrency(1);
+const detectText = await loadTextDetector();
+const recognizeText = await loadTextRecognizer();
+
+async function readBoxes(input: { image: RgbImage; boxes: TextBox[] }): Promise<TextRow[]> {
+  const rows: TextRow[] = [];
+  for (const box of input.boxes) {
+    const row = await recognizeText(input.image, box);
+    if (row) rows.push(row);
+  }
+  return rows;
+}
+
+async function readImage(input: { image: RgbImage; detectionPixels: number }): Promise<TextRow[]> {
+  const boxes = await detectText(input.image, input.detectionPixels);
+  boxes.sort((first, second) => second.height - first.height);
+  return readBoxes({ image: input.image, boxes: boxes.slice(0, MAX_BOX_COUNT) });
+}
+
+const tasks = { readImage, readBoxes };
+export type ScreenTextTasks = typeof tasks;
+
+workerpool.worker(tasks);

@@ -1,0 +1,35 @@
+import type { Size } from './rgbImage.js';
+
+/** A rectangle around one row of text, in pixels, rotated by `angle` radians about its centre. */
+export interface TextBox extends Size {
+  centerX: number;
+  centerY: number;
+  angle: number;
+}
+
+/** One row of text as it was read in one frame. */
+export interface TextRow {
+  box: TextBox;
+  text: string;
+  /** The mean probability of the characters, from 0 to 1. */
+  confidence: number;
+  /** The probability of the least certain character. */
+  minConfidence: number;
+}
+
+export const getLeft = (box: TextBox) => box.centerX - box.width / 2;
+export const getRight = (box: TextBox) => box.centerX + box.width / 2;
+
+/** Returns the width that the boxes share, which is negative when there is a gap between them. */
+export function getHorizontalOverlap(first: TextBox, second: TextBox): number {
+  return Math.min(getRight(first), getRight(second)) - Math.max(getLeft(first), getLeft(second));
+}
+
+export function isSameRow(first: TextBox, second: TextBox): boolean {
+  return Math.abs(first.centerY - second.centerY) < Math.min(first.height, second.height) / 2;
+}
+
+export function isSamePosition(first: TextBox, second: TextBox): boolean {
+  const overlap = getHorizontalOverlap(first, second);
+  return isSameRow(first, second) && overlap > Math.min(first.width, second.width) / 2;
+}

@@ -65,3 +65,15 @@ export function findPostId(platform: Platform, url: URL): string | undefined {
     .map((pattern) => pattern.exec(url.pathname)?.[1])
     .find((postId) => postId !== undefined);
 }
+
+export interface PostReference {
+  platformName: PlatformName;
+  id: string;
+}
+
+/** Returns the post that `url` names, or undefined for any other URL. */
+export function findPost(url: URL): PostReference | undefined {
+  const platform = findPlatform(url);
+  const id = platform && findPostId(platform, url);
+  return platform && id ? { platformName: platform.name, id } : undefined;
+}

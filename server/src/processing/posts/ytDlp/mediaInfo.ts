@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+/** Unknown fields are kept, because the download pass reads an entry back. */
+const entrySchema = z.looseObject({
+  description: z.string().nullish(),
+  uploader: z.string().nullish(),
+  channel: z.string().nullish(),
+  thumbnail: z.string().nullish(),
+  duration: z.number().nullish(),
+  is_live: z.boolean().nullish(),
+  formats: z.array(z.looseObject({ vcodec: z.string().nullish() })).nullish(),
+  subtitles: z
+    .record(
+      z.string(),
+      z.array(z.looseObject({ ext: z.string().nullish(), url: z.string().nullish() })),
+    )
+    .nullish(),
+});
+
+/** The output of `--dump-single-json`. A post with several media lists them in `entries`. */
+export const mediaInfoSchema = entrySchema.extend({
+  entries: z.array(entrySchema.nullable()).nullish(),
+});
+
+export type MediaEntry = z.infer<typeof entrySchema>;
+export type MediaInfo = z.infer<typeof mediaInfoSchema>;
+
+export function listEntries(info: MediaInfo): MediaEntry[] {
+  return info.entries?.filter((entry) => entry !== null) ?? [info];
+}
+
+/** False for a photo, whose only format, if any, is its background music. */
+export function hasVideo(entry: MediaEntry): boolean {
+  return !entry.is_live && (entry.formats ?? []).some(({ vcodec }) => vcodec !== 'none');
+}

@@ -1,0 +1,17 @@
+-- Up Migration
+
+CREATE EXTENSION IF NOT EXISTS btree_gin;
+
+ALTER TABLE items
+  -- The unstemmed words of search_tsv, for completion and spelling correction.
+  ADD COLUMN search_words tsvector NOT NULL DEFAULT '',
+  ADD COLUMN word_count integer NOT NULL DEFAULT 0,
+  -- The sentence vector at one signed byte per dimension, and the signs of its dimensions.
+  ADD COLUMN embedding bytea,
+  ADD COLUMN embedding_signs bit(512);
+
+-- Without fastupdate there is no pending list, which every search would have to scan.
+CREATE INDEX items_search_tsv_idx ON items USING gin (owner_id, search_tsv)
+  WITH (fastupdate = off);
+CREATE INDEX items_search_words_idx ON items USING gin (owner_id, search_words)
+  WITH (fastupdate = off);

@@ -1,0 +1,18 @@
+import { CATEGORIES, type Category, type ItemKind } from '../../items/itemEnums.js';
+import { computeCosine } from '../../search/vectors.js';
+import centroids from './centroids.json' with { type: 'json' };
+
+/** Added to the similarity: a page is rarely a joke or a clip, and a video is rarely an article. */
+const PRIORS: Record<ItemKind, Partial<Record<Category, number>>> = {
+  page: { article: 0.04, other: -0.04 },
+  video: { article: -0.04 },
+  post: {},
+};
+
+/** Returns the category whose example texts are nearest to `embedding` on average. */
+export function classifyItem(embedding: Float32Array, kind: ItemKind): Category {
+  const scores = CATEGORIES.map(
+    (category) => computeCosine(embedding, centroids[category]) + (PRIORS[kind][category] ?? 0),
+  );
+  return CATEGORIES[scores.indexOf(Math.max(...scores))] ?? 'other';
+}

@@ -1,0 +1,119 @@
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { isConnectionError } from '../services/api/apiError';
+import type { Category, Item, ItemSummary } from '../services/api/types';
+import {
+  listCachedItems,
+  listItems,
+  removeItemFromLists,
+  storeItem,
+  updateItemInLists,
+} from '../services/cache/itemCache';
+import { createItemQuery, createLibraryQuery } from '../services/cache/queries';
+import { invalidateFamilies } from '../services/cache/queryClient';
+import { queryKeys } from '../services/cache/queryKeys';
+import { useItemPolling } from './useItemPolling';
+import { useListResource, useResource, type ListResource, type Resource } from './useResource';
+import { useRuntime } from './useRuntime';
+
+const EMPTY_DETAILS = {
+  owner_display_name: '',
+  caption: null,
+  transcript: null,
+  screen_text: null,
+  page_text: null,
+  folders: [],
+};
+
+export function useLibrary(category?: Category): ListResource<ItemSummary> {
+  const { api, queryClient, shareQueue } = useRuntime();
+  const query = useInfiniteQuery(createLibraryQuery(api, category));
+
+  // Offline, a category that was never loaded is filtered from the unfiltered list.
+  const fallbackData = isConnectionError(query.error)
+    ? queryClient.getQueryData(createLibraryQuery(api).queryKey)
+    : undefined;
+  const data = query.data ?? fallbackData;
+  const items = useMemo(
+    () => data && listItems(data).filter((item) => !category || item.category === category),
+    [data, category],
+  );
+  useItemPolling(items);
+
+  const resource = useListResource(query, items);
+  function refresh(): void {
+    void shareQueue.flush();
+    resource.refresh();
+  }
+  return { ...resource, refresh };
+}
+
+/** `isPartial` is true while only a list's fields are known: no long texts and no folders. */
+export function useItem(itemId: string): Resource<Item> & { isPartial: boolean } {
+  const { api, queryClient } = useRuntime();
+  const query = useQuery(createItemQuery(api, itemId));
+
+  const partialItem = useMemo(() => {
+    const summary = listCachedItems(queryClient).find(({ id }) => id === itemId);
+    return summary && { ...EMPTY_DETAILS, ...summary };
+  }, [queryClient, itemId]);
+  useItemPolling(useMemo(() => query.data && [query.data], [query.data]));
+
+  return { ...useResource(query, query.data ?? partialItem), isPartial: !query.data };
+}
+
+/** Shows the new category at once, and the old one again when the server does not confirm it. */
+export function useSetCategory(itemId: string) {
+  const { api, queryClient } = useRuntime();
+  const queryKey = queryKeys.item(itemId);
+
+  function showCategory(category: Category): void {
+    queryClient.setQueryData<Item>(queryKey, (item) => item && { ...item, category });
+    updateItemInLists(queryClient, itemId, { category });
+  }
+
+  return useMutation({
+    mutationFn: (category: Category) =>
+      api.request('PATCH /items/{id}', { path: { id: itemId }, body: { category } }),
+    onMutate: async (category) => {
+      await queryClient.cancelQueries({ queryKey });
+      const previousItem =
+        queryClient.getQueryData<Item>(queryKey) ??
+        listCachedItems(queryClient).find(({ id }) => id === itemId);
+      showCategory(category);
+      return previousItem;
+    },
+    onError: (_error, _category, previousItem) => {
+      if (previousItem) showCategory(previousItem.category);
+    },
+    onSuccess: (item) => {
+      storeItem(queryClient, item);
+      invalidateFamilies(queryClient, 'library', 'search', 'questions');
+    },
+  });
+}
+
+/** Queues a failed or ready item for processing again. */
+export function useRetryItem(itemId: string) {
+  const { api, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: () => api.request('POST /items/{id}/retry', { path: { id: itemId } }),
+    onSuccess: (item) => {
+      storeItem(queryClient, item);
+      invalidateFamilies(queryClient, 'usage');
+    },
+  });
+}
+
+export function useDeleteItem(itemId: string) {
+  const { api, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: () => api.request('DELETE /items/{id}', { path: { id: itemId } }),
+    onSuccess: () => {
+      removeItemFromLists(queryClient, itemId);
+      queryClient.removeQueries({ queryKey: queryKeys.item(itemId) });
+      invalidateFamilies(queryClient, 'folders', 'folder', 'search', 'questions');
+    },
+  });
+}

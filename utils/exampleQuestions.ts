@@ -1,0 +1,28 @@
+import type { Category, ItemSummary } from '../services/api/types';
+
+const EXAMPLE_COUNT = 3;
+const MAX_TOPIC_LENGTH = 48;
+
+const QUESTION_TEMPLATES: Record<Category, (topic: string) => string> = {
+  recipe: (topic) => `How do I make ${topic}?`,
+  howto: (topic) => `What are the steps in ${topic}?`,
+  fitness: (topic) => `What are the exercises in ${topic}?`,
+  travel: (topic) => `What did I save about ${topic}?`,
+  place: (topic) => `What did I save about ${topic}?`,
+  product: (topic) => `What did I save about ${topic}?`,
+  article: (topic) => `What was ${topic} about?`,
+  other: (topic) => `What was ${topic} about?`,
+};
+
+/** Writes a question for the first ready item of each category that has a short enough title. */
+export function buildExampleQuestions(items: ItemSummary[]): string[] {
+  const questionsByCategory = new Map<Category, string>();
+
+  for (const { status, category, title } of items) {
+    if (status !== 'ready' || questionsByCategory.has(category)) continue;
+    const topic = title.split(/\s[-–—|·]\s|[:!?]/)[0]?.trim();
+    if (!topic || topic.length > MAX_TOPIC_LENGTH) continue;
+    questionsByCategory.set(category, QUESTION_TEMPLATES[category](`“${topic}”`));
+  }
+  return [...questionsByCategory.values()].slice(0, EXAMPLE_COUNT);
+}

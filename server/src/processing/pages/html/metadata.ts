@@ -1,0 +1,101 @@
+import type { SourcePage } from './sourcePage.js';
+import { getText, isEntity, listLines, listValues } from './structuredData.js';
+import { collapseWhitespace, readLines, toComparisonKey } from './textBlocks.js';
+
+const TITLE_SEPARATOR_PATTERN = /(\s[-–—·•»/]\s|\s?[|｜]\s?|\s::\s)/;
+const MIN_SITE_KEY_LENGTH = 3;
+const MIN_COVER_WIDTH_PX = 200;
+const MAX_COVER_COUNT = 3;
+const MAX_AUTHOR_COUNT = 3;
+
+function listSiteKeys(page: SourcePage): string[] {
+  const hostname = new URL(page.url).hostname.replace(/^(www|m)\./, '');
+  return [
+    page.getMetaText('og:site_name'),
+    page.getMetaText('application-name'),
+    ...page.findEntities(/^WebSite$/).map((site) => getText(site.name)),
+    getText(page.articleEntity?.publisher),
+    hostname,
+    ...hostname.split('.').slice(0, -1),
+  ]
+    .map((name) => toComparisonKey(name ?? ''))
+    .filter((key) => key.length >= MIN_SITE_KEY_LENGTH);
+}
+
+/** True when `segment` is the site's name, give or take a word such as "The" or "News". */
+function isSiteName(segment: string, siteKeys: string[]): boolean {
+  const key = toComparisonKey(segment);
+  return siteKeys.some((siteKey) => {
+    const [shorter, longer] = key.length < siteKey.length ? [key, siteKey] : [siteKey, key];
+    return longer.includes(shorter) && shorter.length * 2 >= longer.length;
+  });
+}
+
+/** Removes a leading site name, and a later one with everything after it. */
+function removeSiteName(title: string, siteKeys: string[]): string {
+  // Segments are at even indexes and separators at odd ones.
+  const parts = title.split(TITLE_SEPARATOR_PATTERN);
+  if (parts.length > 1 && isSiteName(parts[0] ?? '', siteKeys)) parts.splice(0, 2);
+  const siteIndex = parts.findIndex(
+    (part, index) => index > 0 && index % 2 === 0 && isSiteName(part, siteKeys),
+  );
+  return parts.slice(0, siteIndex > 0 ? siteIndex - 1 : undefined).join('');
+}
+
+export function readDocumentTitle(page: SourcePage): string {
+  return collapseWhitespace(page.document.querySelector('title')?.textContent ?? '');
+}
+
+export function readTitle(page: SourcePage): string | undefined {
+  const siteKeys = listSiteKeys(page);
+  const headings = [...page.document.querySelectorAll('h1')]
+    .map((heading) => readLines(heading).join(' '))
+    .filter((heading) => heading && !isSiteName(heading, siteKeys));
+  const candidates = [
+    page.getMetaText('og:title', 'twitter:title'),
+    getText(page.articleEntity?.headline),
+    readDocumentTitle(page),
+    ...headings,
+  ].flatMap((candidate) => (candidate ? [removeSiteName(candidate, siteKeys)] : []));
+  const title = candidates.find((candidate) => !isSiteName(candidate, siteKeys)) ?? candidates[0];
+  if (!title) return undefined;
+
+  // A heading that repeats the title up to a separator shows that the rest is not part of it.
+  const parts = title.split(TITLE_SEPARATOR_PATTERN);
+  const prefixKeys = parts.map((_part, index) =>
+    toComparisonKey(parts.slice(0, index + 1).join('')),
+  );
+  const heading = headings.find((text) => prefixKeys.includes(toComparisonKey(text)));
+  return heading && toComparisonKey(heading) !== prefixKeys.at(-1) ? heading : title;
+}
+
+export function readAuthor(page: SourcePage, byline: string | undefined): string | undefined {
+  const [entity] = page.findEntities(/(Recipe|Article|Posting|VideoObject)$/);
+  const names = [...new Set(listLines(entity?.author))].slice(0, MAX_AUTHOR_COUNT);
+  return [names.join(', '), page.getMetaText('author'), page.getMetaText('article:author'), byline]
+    .map((name) => collapseWhitespace(name ?? '').replace(/^by:? /i, ''))
+    .find((name) => name && !/^https?:|\d{4}/.test(name));
+}
+
+export function readDescription(page: SourcePage): string | undefined {
+  return page.getMetaText('og:description', 'twitter:description', 'description');
+}
+
+export function listCoverUrls(page: SourcePage): string[] {
+  const entityImages = page
+    .findEntities(/(Recipe|Product|Article|Posting|VideoObject)$/)
+    .map((entity) => listValues(entity.image ?? entity.thumbnailUrl)[0])
+    .map((image) => (isEntity(image) ? listValues(image.url ?? image.contentUrl)[0] : image));
+  const contentImages = [...page.document.querySelectorAll('article img, main img, figure img')]
+    .filter((image) => (Number(image.getAttribute('width')) || Infinity) >= MIN_COVER_WIDTH_PX)
+    .map((image) => image.getAttribute('data-src') ?? image.getAttribute('src'))
+    .filter((url) => !/logo|icon|avatar|\.svg/i.test(url ?? ''));
+  const urls = [
+    page.getMetaValue('og:image', 'og:image:secure_url', 'og:image:url'),
+    page.getMetaValue('twitter:image', 'twitter:image:src'),
+    entityImages[0],
+    page.document.querySelector('video[poster]')?.getAttribute('poster'),
+    contentImages[0],
+  ].flatMap((value) => page.resolveUrl(value) ?? []);
+  return [...new Set(urls)].slice(0, MAX_COVER_COUNT);
+}

@@ -1,0 +1,70 @@
+import { getNameWords } from './boilerplate.js';
+import { collapseWhitespace, isElement } from './textBlocks.js';
+
+/** A price further from the product's heading than this belongs to another product. */
+const MAX_HEADING_DISTANCE = 400;
+const MAX_PRICE_LABEL_LENGTH = 60;
+
+const CURRENCY_CODES = Intl.supportedValuesOf('currency').join('|');
+const CURRENCY = `(?:[A-Z]{0,2}\\p{Sc}|(?<!\\p{L})(?:${CURRENCY_CODES}|[kK][rn]|Rs|zł|Kč|Ft|lei|TL|руб|грн|лв)(?!\\p{L})\\.?|[円元원])`;
+const AMOUNT = '(?:\\d{1,3}(?: \\d{3})+|\\d+)(?:[.,’]\\d+)*';
+const PRICE_PATTERN = new RegExp(`${CURRENCY} ?${AMOUNT}|${AMOUNT} ?${CURRENCY}`, 'u');
+const OTHER_PRICE_NAME_PATTERN =
+  /\b(old|was|before|compare|strike\w*|rrp|msrp|original|previous|saving|save|shipping|delivery|related|minicart)\b/;
+
+/** Reads "1,299.00", "1.299,00" and "1299". One separator before three digits groups thousands. */
+export function parseAmount(text: string | undefined): number | undefined {
+  const digits = /\d[\d.,’' ]*/.exec(text ?? '')?.[0].replace(/[’' ]|[.,]\s*$/g, '');
+  if (!digits) return undefined;
+  const [, integerPart = digits, fractionPart = ''] =
+    /^(.*)[.,](\d{1,2}|\d{4,})$/.exec(digits) ?? [];
+  return Number(`${integerPart.replace(/\D/g, '')}.${fractionPart}`) || undefined;
+}
+
+export function formatPrice(amount: number, currency: string | undefined): string {
+  const fractionDigitCount = Number.isInteger(amount) ? 0 : 2;
+  const options = {
+    minimumFractionDigits: fractionDigitCount,
+    maximumFractionDigits: fractionDigitCount,
+  };
+  if (currency && /^[a-z]{3}$/i.test(currency)) {
+    return collapseWhitespace(
+      amount.toLocaleString('en', { ...options, style: 'currency', currency }),
+    );
+  }
+  return `${amount.toLocaleString('en', options)} ${currency ?? ''}`.trim();
+}
+
+function isOtherPrice(element: Element): boolean {
+  return (
+    /^(del|s|strike)$/.test(element.localName) ||
+    element.hasAttribute('hidden') ||
+    OTHER_PRICE_NAME_PATTERN.test(getNameWords(element))
+  );
+}
+
+/** Returns the text of `node` without its crossed-out prices, with superscript cents as decimals. */
+function readCurrentText(node: Node): string {
+  if (!isElement(node)) return node.textContent ?? '';
+  if (isOtherPrice(node)) return ' ';
+  if (node.localName === 'sup' && /^\d\d$/.test(node.textContent)) return `.${node.textContent}`;
+  return [...node.childNodes].map(readCurrentText).join('');
+}
+
+/** Returns the first current price after `heading`, in the page's own notation. */
+export function findVisiblePrice(heading: Element): string | undefined {
+  const elements = [...heading.ownerDocument.body.querySelectorAll('*')];
+  const startIndex = elements.indexOf(heading);
+  let skippedElement: Element | undefined;
+  for (const element of elements.slice(startIndex, startIndex + MAX_HEADING_DISTANCE)) {
+    if (skippedElement?.contains(element)) continue;
+    if (isOtherPrice(element)) skippedElement = element;
+    else if (/price|preis|prix|precio|prezzo|preco|prijs/.test(getNameWords(element))) {
+      const text = collapseWhitespace(readCurrentText(element));
+      const price =
+        text.length <= MAX_PRICE_LABEL_LENGTH ? PRICE_PATTERN.exec(text)?.[0] : undefined;
+      if (parseAmount(price)) return price;
+    }
+  }
+  return undefined;
+}

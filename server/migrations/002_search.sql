@@ -15,3 +15,13 @@ CREATE INDEX items_search_tsv_idx ON items USING gin (owner_id, search_tsv)
   WITH (fastupdate = off);
 CREATE INDEX items_search_words_idx ON items USING gin (owner_id, search_words)
   WITH (fastupdate = off);
+
+-- The quoted parts of an answer, one per source, so that deleting an item deletes its quotation.
+-- questions.answer holds only the words that quote no item.
+CREATE TABLE answer_passages (
+  question_id uuid NOT NULL REFERENCES questions ON DELETE CASCADE,
+  item_id uuid NOT NULL REFERENCES items ON DELETE CASCADE,
+  text text NOT NULL,
+  PRIMARY KEY (question_id, item_id)
+);
+CREATE INDEX answer_passages_item_idx ON answer_passages (item_id);

@@ -1,0 +1,34 @@
+import { isEnglishWord, splitCompound } from './dictionary.js';
+import { isLatinWord } from './tokenize.js';
+
+const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
+/** Shorter strings are within one edit of some English word by chance. */
+const MIN_MISSPELLING_LENGTH = 6;
+
+/** Lists the strings at one transposition, insertion, deletion or substitution from `word`. */
+export function listSingleEdits(word: string): string[] {
+  const edits = new Set<string>();
+  for (let index = 0; index <= word.length; index++) {
+    const head = word.slice(0, index);
+    const tail = word.slice(index);
+    edits.add(head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
+    edits.add(head + tail.slice(1));
+    for (const letter of ALPHABET) {
+      edits.add(head + letter + tail);
+      edits.add(head + letter + tail.slice(1));
+    }
+  }
+  edits.delete(word);
+  return [...edits];
+}
+
+/** Whether the English sentence encoder can give `word` a meaning. */
+export function resemblesEnglish(word: string): boolean {
+  if (!isLatinWord(word) || word.length < 3) return false;
+  if (isEnglishWord(word)) return true;
+  if (word.length < MIN_MISSPELLING_LENGTH) return false;
+  const parts = splitCompound(word);
+  return (
+    (parts.length > 0 && parts.every(isEnglishWord)) || listSingleEdits(word).some(isEnglishWord)
+  );
+}

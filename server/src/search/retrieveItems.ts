@@ -1,0 +1,121 @@
+import type { Database } from '../db/pool.js';
+import { completeTerm, correctTerm } from './expandTerms.js';
+import { isEnglishWord } from './language/dictionary.js';
+import { resemblesEnglish } from './language/spelling.js';
+import { FILLER_WORDS, STOP_WORDS } from './language/wordLists.js';
+import { listLexemes, type ParsedQuery, type QueryTerm } from './parseQuery.js';
+import { isTermMatched, scoreText, type TextScore } from './scoreText.js';
+import {
+  findEmbeddings,
+  findTextMatches,
+  getCorpusStatistics,
+  type SearchScope,
+  type TextMatch,
+} from './searchQueries.js';
+import type { TextEmbedder } from './textEmbedder.js';
+import { computeCosine, decodeEmbedding } from './vectors.js';
+
+/** This many best items by text, and as many by meaning, receive a full score. */
+const CANDIDATE_COUNT = 150;
+const MAX_CORRECTED_TERM_COUNT = 4;
+const SIMILARITY_WEIGHT = Number(process.env.SW ?? 2.5);
+
+export interface RetrievalServices {
+  pool: Database;
+  embedder: TextEmbedder;
+}
+
+export interface RankedItem extends TextScore {
+  /** The cosine between the query and the item's opening words. */
+  similarity: number;
+  score: number;
+}
+
+export interface Retrieval {
+  /** The query's terms with their completions and corrections. */
+  terms: QueryTerm[];
+  /** Best first, including poor matches: each caller applies its own threshold. */
+  items: RankedItem[];
+}
+
+interface RetrievalRequest {
+  scope: SearchScope;
+  query: ParsedQuery;
+  /** Whether the last word may be unfinished even if it is an English word. */
+  isTyping: boolean;
+}
+
+async function matchText(
+  db: Database,
+  { scope, query, isTyping }: RetrievalRequest,
+): Promise<{ terms: QueryTerm[]; matches: TextMatch[] }> {
+  const findMatches = (terms: QueryTerm[]) =>
+    findTextMatches(
+      db,
+      scope,
+      listLexemes(terms),
+      terms.flatMap((term) => term.category ?? []),
+    );
+  const mayBeUnfinished = ({ word }: QueryTerm) =>
+    word === query.words.at(-1) && (isTyping || word.length <= 2 || !isEnglishWord(word));
+
+  const typedTerms = await Promise.all(
+    query.terms.map(async (term) => (mayBeUnfinished(term) ? completeTerm(db, scope, term) : term)),
+  );
+  const matches = await findMatches(typedTerms);
+  const unknownTerms = typedTerms
+    .filter((term) => !isTermMatched(term, matches))
+    .sort((first, second) => Number(isEnglishWord(first.word)) - Number(isEnglishWord(second.word)))
+    .slice(0, MAX_CORRECTED_TERM_COUNT);
+
+  const correctedTerms = await Promise.all(
+    typedTerms.map(async (term) =>
+      unknownTerms.includes(term) ? correctTerm(db, scope, term) : term,
+    ),
+  );
+  const terms = correctedTerms.flat();
+  const isChanged = terms.some((term) => !typedTerms.includes(term));
+  return { terms, matches: isChanged ? await findMatches(terms) : matches };
+}
+
+/** Returns the query from its first content word on, corrected and without filler words. */
+function buildEmbeddingText({ words }: ParsedQuery, terms: QueryTerm[]): string {
+  const keptWords = words.filter((word) => !FILLER_WORDS.has(word));
+  return keptWords
+    .slice(keptWords.findIndex((word) => !STOP_WORDS.has(word)))
+    .map((word) => terms.find((term) => term.word === word)?.replacement ?? word)
+    .join(' ');
+}
+
+/** Ranks the items of a scope by their words and their meaning. Serves both Search and Ask. */
+export async function retrieveItems(
+  { pool, embedder }: RetrievalServices,
+  request: RetrievalRequest,
+): Promise<Retrieval> {
+  const { scope, query } = request;
+  if (query.terms.length === 0) return { terms: [], items: [] };
+  const [{ terms, matches }, statistics] = await Promise.all([
+    matchText(pool, request),
+    getCorpusStatistics(pool, scope),
+  ]);
+  // The encoder maps nonsense to an arbitrary vector, which some item is always near.
+  const hasMeaning = query.hasContentWords && terms.some((term) => resemblesEnglish(term.word));
+  if (matches.length === 0 && !hasMeaning) return { terms, items: [] };
+
+  const textScores = scoreText(terms, matches, statistics);
+  const embedding = await embedder.embedText(buildEmbeddingText(query, terms));
+  const candidates = await findEmbeddings(pool, scope, {
+    itemIds: textScores.slice(0, CANDIDATE_COUNT).map((score) => score.id),
+    embedding,
+    limit: hasMeaning ? CANDIDATE_COUNT : 0,
+  });
+
+  const textScoreById = new Map(textScores.map((score) => [score.id, score]));
+  const items = candidates.map(({ id, embedding: itemEmbedding }) => {
+    const { coverage = 0, relevance = 0, matchedTermCount = 0 } = textScoreById.get(id) ?? {};
+    const similarity = itemEmbedding ? computeCosine(embedding, decodeEmbedding(itemEmbedding)) : 0;
+    const score = (coverage + relevance) / 2 + SIMILARITY_WEIGHT * similarity;
+    return { id, coverage, relevance, matchedTermCount, similarity, score };
+  });
+  return { terms, items: items.sort((first, second) => second.score - first.score) };
+}

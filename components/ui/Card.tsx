@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { Pressable, View, type PressableProps, type ViewProps } from 'react-native';
 
 const CARD_CLASSES = 'overflow-hidden rounded-card border border-white/10 bg-surface/60';

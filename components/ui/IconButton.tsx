@@ -1,6 +1,7 @@
 import { Pressable } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { LoaderRing } from './LoaderRing';
 
 interface IconButtonProps {
   icon: IconName;
@@ -8,17 +9,31 @@ interface IconButtonProps {
   onPress: () => void;
   color?: string;
   size?: number;
+  isLoading?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color, size = 22 }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  size = 22,
+  isLoading = false,
+}: IconButtonProps) {
   return (
     <Pressable
       role="button"
       aria-label={label}
+      aria-busy={isLoading}
+      disabled={isLoading}
       onPress={onPress}
       className="h-touch w-touch items-center justify-center rounded-full active:bg-white/10"
     >
-      <Icon name={icon} size={size} color={color} />
+      {isLoading ? (
+        <LoaderRing label="Working" size={size} />
+      ) : (
+        <Icon name={icon} size={size} color={color} />
+      )}
     </Pressable>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import type { IconName } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { LoaderRing } from './LoaderRing';
 import { SelectionMark } from './SelectionMark';
@@ -19,6 +19,8 @@ interface OptionRowProps {
   isSelected?: boolean;
   isDestructive?: boolean;
   isLoading?: boolean;
+  /** Marks a row that opens another screen or a sheet. */
+  hasChevron?: boolean;
 }
 
 export function OptionRow({
@@ -31,6 +33,7 @@ export function OptionRow({
   isSelected,
   isDestructive = false,
   isLoading = false,
+  hasChevron = false,
 }: OptionRowProps) {
   return (
     <Pressable
@@ -57,6 +60,7 @@ export function OptionRow({
       </View>
       {isLoading && <LoaderRing label="Working" size={24} />}
       {!isLoading && isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
+      {hasChevron && <Icon name="chevron-forward" size={18} color={textColors.tertiary} />}
     </Pressable>
   );
 }

@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, {

@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
 import { View, type TextInputProps } from 'react-native';
 
@@ -9,7 +9,7 @@ import { sizes } from './theme';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
-  error?: string;
+  error?: string | null;
   /** A control at the trailing edge of the field. */
   accessory?: ReactNode;
 }

@@ -74,12 +74,15 @@ export const fontFamilies = {
 export const typography = {
   display: { fontFamily: fontFamilies.bold, fontSize: 38, lineHeight: 46, letterSpacing: -0.8 },
   title: { fontFamily: fontFamilies.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.3 },
+  code: { fontFamily: fontFamilies.bold, fontSize: 30, lineHeight: 38, letterSpacing: 4 },
   heading: { fontFamily: fontFamilies.bold, fontSize: 18, lineHeight: 24 },
   subheading: { fontFamily: fontFamilies.semibold, fontSize: 16, lineHeight: 21 },
   reading: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 25 },
   body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 22 },
   label: { fontFamily: fontFamilies.semibold, fontSize: 14, lineHeight: 19 },
   caption: { fontFamily: fontFamilies.medium, fontSize: 13, lineHeight: 18 },
+  /** Has no line height, since it is nested in a line of other text. */
+  citation: { fontFamily: fontFamilies.bold, fontSize: 13 },
   badge: { fontFamily: fontFamilies.bold, fontSize: 12, lineHeight: 16, letterSpacing: 0.2 },
 } as const;
 

@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+
+import type { ItemSummary } from '../../services/api/types';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { textColors } from '../ui/theme';
+import { formatSource, SOURCE_STYLES } from './sources';
+
+interface ItemMetadataProps {
+  item: Pick<ItemSummary, 'source' | 'url'>;
+  dateText: string;
+}
+
+/** The source and the date on one line. A long hostname is truncated before the date is. */
+export function ItemMetadata({ item, dateText }: ItemMetadataProps) {
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon name={SOURCE_STYLES[item.source].icon} size={13} color={textColors.tertiary} />
+      <Text variant="caption" tone="tertiary" numberOfLines={1} className="shrink">
+        {formatSource(item)}
+      </Text>
+      <Text variant="caption" tone="tertiary" className="shrink-0">
+        · {dateText}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import type { Source } from '../../services/api/types';
+import { getHostname } from '../../utils/links';
+import type { IconName } from '../ui/Icon';
+import { hues, type Hue } from '../ui/theme';
+
+export const SOURCE_STYLES: Record<Source, { label: string; icon: IconName; hue: Hue }> = {
+  instagram: { label: 'Instagram', icon: 'logo-instagram', hue: hues.pink },
+  tiktok: { label: 'TikTok', icon: 'logo-tiktok', hue: hues.teal },
+  x: { label: 'X', icon: 'logo-x', hue: hues.slate },
+  web: { label: 'Web page', icon: 'globe-outline', hue: hues.violet },
+};
+
+/** Returns the platform's name, or the hostname of a web page. */
+export function formatSource({ source, url }: { source: Source; url: string }): string {
+  return source === 'web' ? getHostname(url) : SOURCE_STYLES[source].label;
+}
+
+export function formatUrl(url: string): string {
+  return url.replace(/^https?:\/\/(?:www\.)?/, '');
+}

@@ -1,0 +1,128 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useIsOnline } from '../../hooks/useConnectivity';
+import { useInvitePreview } from '../../hooks/useInvites';
+import { getErrorMessage } from '../../utils/errorMessages';
+import { parseInviteCode } from '../../utils/inviteCode';
+import { InvitePreviewCard } from '../folders/InvitePreviewCard';
+import type { StackScreenProps } from '../navigation/routes';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Header } from '../ui/Header';
+import { Notice } from '../ui/Notice';
+import { PasteButton } from '../ui/PasteButton';
+import { Screen } from '../ui/Screen';
+import { ScrollContent } from '../ui/ScrollContent';
+import { Skeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+
+const MALFORMED_CODE_MESSAGE = 'An invite code has 8 letters and numbers';
+const UNKNOWN_CODE_MESSAGE = 'That code doesn’t work. Check it, or ask for a new one.';
+
+export function JoinFolderScreen({ navigation, route }: StackScreenProps<'JoinFolder'>) {
+  const linkedCode = route.params?.code ?? '';
+
+  return (
+    <Screen>
+      <Header title="Join folder" onBack={navigation.goBack} />
+      <ScrollContent>
+        <JoinForm
+          key={linkedCode}
+          initialCode={linkedCode}
+          onOpenFolder={(folderId) => navigation.replace('FolderDetail', { folderId })}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+interface JoinFormProps {
+  initialCode: string;
+  onOpenFolder: (folderId: string) => void;
+}
+
+function JoinForm({ initialCode, onOpenFolder }: JoinFormProps) {
+  const isOnline = useIsOnline();
+  const [text, setText] = useState(initialCode);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const code = parseInviteCode(text);
+  const preview = useInvitePreview(isOnline ? code : null);
+
+  function changeText(newText: string) {
+    setText(newText);
+    setIsSubmitted(false);
+  }
+
+  function pasteText(pastedText: string) {
+    setText(parseInviteCode(pastedText) ?? pastedText);
+    setIsSubmitted(true);
+  }
+
+  function getFieldError() {
+    if (!code) return isSubmitted ? MALFORMED_CODE_MESSAGE : null;
+    return preview.status === 'notFound' ? UNKNOWN_CODE_MESSAGE : null;
+  }
+
+  function renderResult() {
+    if (!isOnline) {
+      return (
+        <Notice
+          tone="warning"
+          icon="cloud-offline"
+          title="No connection"
+          message="Go online to join a folder."
+        />
+      );
+    }
+    if (!code || preview.status === 'notFound') {
+      return (
+        <View className="px-1">
+          <Text tone="secondary">
+            Enter the code from your invite, or paste the whole link. You’ll see the folder before
+            you join.
+          </Text>
+        </View>
+      );
+    }
+    if (preview.status === 'loading') {
+      return (
+        <Skeleton>
+          <Card className="h-64" />
+        </Skeleton>
+      );
+    }
+    if (preview.status === 'ready') {
+      return <InvitePreviewCard code={code} preview={preview.data} onOpenFolder={onOpenFolder} />;
+    }
+    return (
+      <Notice
+        tone="danger"
+        title="Couldn’t check the code"
+        message={getErrorMessage(preview.error)}
+      >
+        <Button isCompact label="Retry" variant="secondary" onPress={preview.refresh} />
+      </Notice>
+    );
+  }
+
+  return (
+    <>
+      <TextField
+        label="Invite code"
+        placeholder="8 letters and numbers"
+        value={text}
+        error={getFieldError()}
+        onChangeText={changeText}
+        onSubmitEditing={() => setIsSubmitted(true)}
+        autoFocus={!initialCode}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        enterKeyHint="done"
+        accessory={<PasteButton onPaste={pasteText} />}
+      />
+      {renderResult()}
+    </>
+  );
+}

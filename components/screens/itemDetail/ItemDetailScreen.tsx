@@ -1,0 +1,95 @@
+import { useDeleteItem, useItem } from '../../../hooks/useItems';
+import { useProfile } from '../../../hooks/useSession';
+import { canEditItem } from '../../../utils/permissions';
+import { DeletedItemState } from '../../items/DeletedItemState';
+import { SOURCE_STYLES } from '../../items/sources';
+import type { StackScreenProps } from '../../navigation/routes';
+import { Card } from '../../ui/Card';
+import { requestConfirmation } from '../../ui/ConfirmationHost';
+import { playWarningHaptic } from '../../ui/haptics';
+import { Header } from '../../ui/Header';
+import { IconButton } from '../../ui/IconButton';
+import { ResourceFallback } from '../../ui/ResourceFallback';
+import { Screen } from '../../ui/Screen';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { showErrorToast } from '../../ui/showErrorToast';
+import { Skeleton, SkeletonLine } from '../../ui/Skeleton';
+import { showToast } from '../../ui/ToastHost';
+import { ItemOverview } from './ItemOverview';
+import { ItemTextSections } from './ItemTextSections';
+import { OrganizeCard } from './OrganizeCard';
+import { ProcessAgainButton, ProcessingStatus } from './ProcessingStatus';
+import { SummaryCard } from './SummaryCard';
+
+export function ItemDetailScreen({ navigation, route }: StackScreenProps<'ItemDetail'>) {
+  const { itemId } = route.params;
+  const resource = useItem(itemId);
+  const deleteItem = useDeleteItem(itemId);
+  const profile = useProfile();
+  const item = resource.status === 'ready' ? resource.data : undefined;
+  const isEditable = item !== undefined && canEditItem(item, profile);
+
+  function confirmDelete() {
+    requestConfirmation({
+      title: 'Delete this save?',
+      message: 'It will be removed from your library and from every folder. This can’t be undone.',
+      confirmLabel: 'Delete',
+      onConfirm: () =>
+        deleteItem.mutate(undefined, {
+          onSuccess: () => {
+            playWarningHaptic();
+            showToast('success', 'Save deleted');
+            navigation.goBack();
+          },
+          onError: (error) => showErrorToast('Couldn’t delete the save', error),
+        }),
+    });
+  }
+
+  return (
+    <Screen>
+      <Header
+        title={item ? SOURCE_STYLES[item.source].label : 'Save'}
+        onBack={navigation.goBack}
+        actions={
+          isEditable && (
+            <IconButton
+              icon="trash-outline"
+              label="Delete"
+              isLoading={deleteItem.isPending}
+              onPress={confirmDelete}
+            />
+          )
+        }
+      />
+      <ScrollContent key={itemId}>
+        {item && (
+          <>
+            <ItemOverview item={item} isEditable={isEditable} />
+            <ProcessingStatus item={item} isEditable={isEditable} />
+            {item.summary ? <SummaryCard summary={item.summary} /> : null}
+            <OrganizeCard item={item} isEditable={isEditable} />
+            <ItemTextSections item={item} resource={resource} />
+            {isEditable && item.status === 'ready' && <ProcessAgainButton itemId={itemId} />}
+          </>
+        )}
+        <ResourceFallback
+          resource={resource}
+          skeleton={<ItemSkeleton />}
+          notFoundState={<DeletedItemState onBack={navigation.goBack} />}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function ItemSkeleton() {
+  return (
+    <Skeleton>
+      <Card className="aspect-video" />
+      <SkeletonLine className="mt-2 w-11/12" />
+      <SkeletonLine className="mb-2 w-1/2" />
+      <Card className="h-40" />
+    </Skeleton>
+  );
+}

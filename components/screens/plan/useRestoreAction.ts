@@ -1,0 +1,20 @@
+import { useRestorePurchases } from '../../../hooks/useBilling';
+import { showErrorToast } from '../../ui/showErrorToast';
+import { showToast } from '../../ui/ToastHost';
+
+/** Restores purchases and reports the outcome in a toast. */
+export function useRestoreAction() {
+  const restorePurchases = useRestorePurchases();
+
+  function restore(): void {
+    restorePurchases.mutateAsync().then(
+      (outcome) =>
+        outcome === 'restored'
+          ? showToast('success', 'Purchases restored')
+          : showToast('info', 'No purchases to restore'),
+      (error) => showErrorToast('Couldn’t restore purchases', error),
+    );
+  }
+
+  return { restore, isRestoring: restorePurchases.isPending };
+}

@@ -1,31 +1,34 @@
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import { createAuthenticator } from '../auth/authenticate.js';
+import type { ApiConfig } from '../config.js';
 import { ApiError } from './apiError.js';
 import type { ApiServices } from './apiServices.js';
 import { handleError } from './errorHandler.js';
-import { createRateLimiters, type RateLimits } from './rateLimits.js';
+import { createRateLimiters } from './rateLimits.js';
 import { createRequestLogger } from './requestLogger.js';
 import { routes } from './routes.js';
 
-export interface AppOptions {
-  /** Without it, URLs in responses are built from the request's host. */
-  publicBaseUrl?: string;
-  trustedProxyCount: number;
-  rateLimits: RateLimits;
-}
-
-export function createApp(services: ApiServices, options: AppOptions): Express {
+export function createApp(
+  services: ApiServices,
+  config: ApiConfig,
+  entryMiddleware: RequestHandler[],
+): Express {
   const app = express();
-  app.set('trust proxy', options.trustedProxyCount);
+  app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
   app.set('etag', false);
-  app.use(createRequestLogger(services.logger), helmet(), (_request, response, next) => {
-    response.set('Cache-Control', 'no-store');
-    next();
-  });
+  app.use(
+    createRequestLogger(services.logger),
+    helmet(),
+    ...entryMiddleware,
+    (_request, response, next) => {
+      response.set('Cache-Control', 'no-store');
+      next();
+    },
+  );
 
   const authenticate = createAuthenticator(services.pool);
-  const limiters = createRateLimiters(options.rateLimits);
+  const limiters = createRateLimiters(config);
   const parseJson = express.json({ limit: '100kb' });
 
   for (const route of routes) {
@@ -34,7 +37,7 @@ export function createApp(services: ApiServices, options: AppOptions): Express {
     if (route.body) middleware.push(parseJson);
     const expressPath = route.path.replace(/\{(\w+)\}/g, ':$1');
     app[route.method](expressPath, ...middleware, (request, response) => {
-      const baseUrl = options.publicBaseUrl ?? `${request.protocol}://${request.host}`;
+      const baseUrl = config.PUBLIC_BASE_URL ?? `${request.protocol}://${request.host}`;
       return route.run({ services, baseUrl, request, response });
     });
   }

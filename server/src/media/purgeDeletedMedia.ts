@@ -1,20 +1,8 @@
-import type { Database } from '../db/pool.js';
 import { queryRows } from '../db/query.js';
-import type { Logger } from '../logger.js';
-import type { MediaStore } from './mediaStore.js';
+import type { Resources } from '../openResources.js';
 
-interface PurgeServices {
-  pool: Database;
-  mediaStore: MediaStore;
-  logger: Logger;
-}
-
-/** Deletes the files of deleted items. An item whose files resist is left for the next call. */
-export async function purgeDeletedMedia({
-  pool,
-  mediaStore,
-  logger,
-}: PurgeServices): Promise<void> {
+/** Deletes the files of deleted items. A failed deletion is left for the next call. */
+export async function purgeDeletedMedia({ pool, mediaStore, logger }: Resources): Promise<void> {
   const deletions = await queryRows<{ item_id: string }>(
     pool,
     'SELECT item_id FROM media_deletions',

@@ -8,8 +8,6 @@ module.exports = {
   name: exp.name,
   slug: exp.slug,
   scheme: exp.scheme,
-  extra: exp.extra,
   userInterfaceStyle: exp.userInterfaceStyle,
   platforms: [...exp.platforms, 'web'],
-  web: { favicon: '../assets/icon.png' },
 };

@@ -1,13 +1,23 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
+declare global {
+  interface Window {
+    /** Set by a browser test before the page loads, to use a server on a port of its choice. */
+    previewApiUrl?: string;
+  }
+}
+
 const DEV_SERVER_PORT = 3000;
 
 /** `EXPO_PUBLIC_API_URL`, or else the dev server on the host that served the bundle. */
 export function getApiUrl(): string {
-  const { extra, hostUri } = Constants.expoConfig ?? {};
-  if (typeof extra?.apiUrl === 'string') return extra.apiUrl;
-
-  const bundleUrl = Platform.OS === 'web' ? location.href : `http://${hostUri}`;
-  return `http://${new URL(bundleUrl).hostname}:${DEV_SERVER_PORT}`;
+  const bundleUrl =
+    Platform.OS === 'web' ? location.href : `http://${Constants.expoConfig?.hostUri}`;
+  // The preview's `expoConfig` is inlined and cached by Metro, so its `extra` may be out of date.
+  return (
+    window.previewApiUrl ??
+    process.env.EXPO_PUBLIC_API_URL ??
+    `http://${new URL(bundleUrl).hostname}:${DEV_SERVER_PORT}`
+  );
 }

@@ -7,7 +7,7 @@ import { textColors } from '../ui/theme';
 import { formatSource, SOURCE_STYLES } from './sources';
 
 interface ItemMetadataProps {
-  item: Pick<ItemSummary, 'source' | 'url'>;
+  item: ItemSummary;
   dateText: string;
 }
 

@@ -1,4 +1,4 @@
-import type { Source } from '../../services/api/types';
+import type { ItemSummary, Source } from '../../services/api/types';
 import { getHostname } from '../../utils/links';
 import type { IconName } from '../ui/Icon';
 import { hues, type Hue } from '../ui/theme';
@@ -10,9 +10,14 @@ export const SOURCE_STYLES: Record<Source, { label: string; icon: IconName; hue:
   web: { label: 'Web page', icon: 'globe-outline', hue: hues.violet },
 };
 
-/** Returns the platform's name, or the hostname of a web page. */
-export function formatSource({ source, url }: { source: Source; url: string }): string {
-  return source === 'web' ? getHostname(url) : SOURCE_STYLES[source].label;
+/** Returns the hostname of a web page. For a post, returns its author or else the platform's name. */
+export function formatSource({ source, url, author }: ItemSummary): string {
+  return source === 'web' ? getHostname(url) : (author ?? SOURCE_STYLES[source].label);
+}
+
+/** Returns the platform's name, or what kind of web link the item is. */
+export function formatItemType({ source, kind }: ItemSummary): string {
+  return source === 'web' && kind === 'video' ? 'Video' : SOURCE_STYLES[source].label;
 }
 
 export function formatUrl(url: string): string {

@@ -26,7 +26,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         { paddingBottom: insets.bottom + sizes.barGap, paddingHorizontal: isNarrow ? 8 : 24 },
       ]}
     >
-      <LinearGradient colors={SCRIM_COLORS} style={styles.scrim} />
+      <LinearGradient colors={SCRIM_COLORS} locations={[0, 0.7]} style={styles.scrim} />
       <Pill role="tablist" className="shrink">
         {state.routes.map((route, index) => {
           const isActive = index === state.index;
@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
     gap: sizes.barGap,
     pointerEvents: 'box-none',
   },
-  scrim: { position: 'absolute', top: -20, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
+  scrim: { position: 'absolute', top: -24, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
   addRing: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import type { CurrentQuestion } from '../../hooks/useQuestions';
+import { getErrorCode } from '../../services/api/apiError';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -11,6 +12,12 @@ import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { textColors } from '../ui/theme';
 import { Answer } from './Answer';
+
+function describeFailure(error: Error | null): string {
+  return getErrorCode(error) === 'internal_error'
+    ? 'Something went wrong on our side. It didn’t count toward your limit.'
+    : getErrorMessage(error);
+}
 
 interface CurrentAnswerCardProps {
   question: CurrentQuestion;
@@ -44,7 +51,7 @@ export function CurrentAnswerCard({ question, onRetry, onDismiss }: CurrentAnswe
       </View>
       <View aria-live="polite" aria-busy={isStreaming} className="gap-3 px-4 pb-4">
         {status === 'failed' ? (
-          <Notice tone="danger" title="Couldn’t answer that" message={getErrorMessage(error)}>
+          <Notice tone="danger" title="Couldn’t answer that" message={describeFailure(error)}>
             <Button isCompact label="Try again" variant="secondary" onPress={onRetry} />
           </Notice>
         ) : (

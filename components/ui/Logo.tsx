@@ -7,7 +7,7 @@ interface LogoProps {
 export function Logo({ size }: LogoProps) {
   return (
     <Image
-      alt="Tuckaway logo"
+      accessibilityLabel="Tuckaway logo"
       source={require('../../assets/splash-icon.png')}
       style={{ width: size, height: size }}
     />

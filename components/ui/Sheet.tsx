@@ -1,5 +1,6 @@
+import { BlurView } from 'expo-blur';
 import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, {
@@ -17,6 +18,7 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { applyOpacity, colors, sizes } from './theme';
+import { useAndroidBackButton } from './useAndroidBackButton';
 
 const TRANSITION_DURATION_MS = 220;
 const DRAG_ACTIVATION_DISTANCE = 10;
@@ -53,18 +55,16 @@ function SheetPanel({ title, onClose, children, closeLabel = 'Close' }: SheetPro
       if (translationY > DRAG_DISMISS_DISTANCE) onClose();
     });
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useAndroidBackButton(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <View className="flex-1 justify-end" style={{ paddingTop: insets.top + sizes.screenPadding }}>
+    <View
+      className="flex-1 justify-end overflow-hidden"
+      style={{ paddingTop: insets.top + sizes.screenPadding }}
+    >
       <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.backdrop}>
+        <BlurView tint="dark" intensity={20} style={StyleSheet.absoluteFill} />
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="flex-1" />
       </Animated.View>
       <Animated.View
@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     left: 0,
-    backgroundColor: applyOpacity(colors.black, 0.6),
+    backgroundColor: applyOpacity(colors.black, 0.5),
   },
   panel: { flexShrink: 1 },
   content: { gap: 16, paddingHorizontal: 20, paddingTop: 4 },

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -25,7 +25,7 @@ function ToastCard({ tone, text1, text2, isVisible }: ToastCardProps) {
       role="status"
       aria-hidden={!isVisible}
       className="mx-4 self-stretch rounded-control"
-      style={{ boxShadow: shadows.floating, pointerEvents: 'none' }}
+      style={styles.card}
     >
       <View className="flex-row overflow-hidden rounded-control border border-highlight bg-surface">
         <View className="w-1" style={{ backgroundColor: colors[tone] }} />
@@ -56,11 +56,19 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
 
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + BAR_HEIGHT + 2 * sizes.barGap}
-      visibilityTime={VISIBILITY_DURATION_MS}
-    />
+    <View style={[StyleSheet.absoluteFill, styles.layer]}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={insets.bottom + BAR_HEIGHT + 2 * sizes.barGap}
+        visibilityTime={VISIBILITY_DURATION_MS}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // A hidden toast rests below the window's edge, where it must not extend the layout.
+  layer: { overflow: 'hidden', pointerEvents: 'box-none' },
+  card: { boxShadow: shadows.floating, pointerEvents: 'none' },
+});

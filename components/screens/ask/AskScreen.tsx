@@ -94,7 +94,7 @@ export function AskScreen({ navigation }: TabScreenProps<'Ask'>) {
                 <Button isCompact label="Upgrade" onPress={() => navigation.navigate('Plan')} />
               </Notice>
             )}
-            {current && (
+            {current && !(isLimitReached && current.status === 'failed') && (
               <CurrentAnswerCard
                 question={current}
                 onRetry={() => ask(current.text)}

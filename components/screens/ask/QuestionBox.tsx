@@ -50,7 +50,6 @@ export function QuestionBox({
           setError(null);
         }}
         onSubmitEditing={submit}
-        submitBehavior="blurAndSubmit"
         blurOnSubmit
         enterKeyHint="send"
         maxLength={MAX_QUESTION_LENGTH}

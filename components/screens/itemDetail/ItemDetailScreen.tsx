@@ -2,7 +2,7 @@ import { useDeleteItem, useItem } from '../../../hooks/useItems';
 import { useProfile } from '../../../hooks/useSession';
 import { canEditItem } from '../../../utils/permissions';
 import { DeletedItemState } from '../../items/DeletedItemState';
-import { SOURCE_STYLES } from '../../items/sources';
+import { formatItemType } from '../../items/sources';
 import type { StackScreenProps } from '../../navigation/routes';
 import { Card } from '../../ui/Card';
 import { requestConfirmation } from '../../ui/ConfirmationHost';
@@ -18,7 +18,8 @@ import { showToast } from '../../ui/ToastHost';
 import { ItemOverview } from './ItemOverview';
 import { ItemTextSections } from './ItemTextSections';
 import { OrganizeCard } from './OrganizeCard';
-import { ProcessAgainButton, ProcessingStatus } from './ProcessingStatus';
+import { ProcessingStatus } from './ProcessingStatus';
+import { RetryButton } from './RetryButton';
 import { SummaryCard } from './SummaryCard';
 
 export function ItemDetailScreen({ navigation, route }: StackScreenProps<'ItemDetail'>) {
@@ -49,7 +50,7 @@ export function ItemDetailScreen({ navigation, route }: StackScreenProps<'ItemDe
   return (
     <Screen>
       <Header
-        title={item ? SOURCE_STYLES[item.source].label : 'Save'}
+        title={item ? formatItemType(item) : 'Save'}
         onBack={navigation.goBack}
         actions={
           isEditable && (
@@ -70,7 +71,9 @@ export function ItemDetailScreen({ navigation, route }: StackScreenProps<'ItemDe
             {item.summary ? <SummaryCard summary={item.summary} /> : null}
             <OrganizeCard item={item} isEditable={isEditable} />
             <ItemTextSections item={item} resource={resource} />
-            {isEditable && item.status === 'ready' && <ProcessAgainButton itemId={itemId} />}
+            {isEditable && item.status === 'ready' && (
+              <RetryButton itemId={itemId} label="Process again" variant="text" />
+            )}
           </>
         )}
         <ResourceFallback

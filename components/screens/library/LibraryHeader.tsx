@@ -12,7 +12,7 @@ import { Pill } from '../../ui/Pill';
 import { TextInput } from '../../ui/TextInput';
 import { MAX_BAR_FONT_SCALE, sizes, textColors } from '../../ui/theme';
 
-export const CATEGORY_ROW_HEIGHT = sizes.touchTarget - 6;
+export const CATEGORY_ROW_HEIGHT = sizes.touchTarget;
 
 interface LibraryHeaderProps {
   query: string;

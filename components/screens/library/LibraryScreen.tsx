@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useSearch } from '../../../hooks/useSearch';
 import type { Category } from '../../../services/api/types';
 import type { TabScreenProps } from '../../navigation/routes';
 import { Screen } from '../../ui/Screen';
+import { useAndroidBackButton } from '../../ui/useAndroidBackButton';
 import { LibraryHeader } from './LibraryHeader';
 import { LibraryList } from './LibraryList';
 import { SearchResultList } from './SearchResultList';
@@ -14,6 +16,8 @@ export function LibraryScreen({ route }: TabScreenProps<'Library'>) {
   const [appliedParams, setAppliedParams] = useState(route.params);
   const search = useSearch(query, category);
   const clearCategory = () => setCategory(undefined);
+
+  useAndroidBackButton(() => setQuery(''), useIsFocused() && query !== '');
 
   // Another screen has requested a search.
   if (route.params && route.params !== appliedParams) {

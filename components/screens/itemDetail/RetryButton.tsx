@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useRetryItem } from '../../../hooks/useItems';
+import { getErrorCode } from '../../../services/api/apiError';
+import { Button } from '../../ui/Button';
+import { showErrorToast } from '../../ui/showErrorToast';
+import { showToast } from '../../ui/ToastHost';
+
+interface RetryButtonProps {
+  itemId: string;
+  label: string;
+  variant?: 'secondary' | 'text';
+}
+
+/** Queues the item for processing, and offers Upgrade when the weekly limit refuses that. */
+export function RetryButton({ itemId, label, variant = 'secondary' }: RetryButtonProps) {
+  const navigation = useNavigation();
+  const retryItem = useRetryItem(itemId);
+
+  // The button unmounts on success, which would drop a callback passed to `mutate`.
+  function retry() {
+    retryItem.mutateAsync().then(
+      () => showToast('success', 'Processing again'),
+      (error) => showErrorToast('Couldn’t process it again', error),
+    );
+  }
+
+  return (
+    <>
+      <Button
+        isCompact
+        label={label}
+        icon="refresh"
+        variant={variant}
+        isLoading={retryItem.isPending}
+        onPress={retry}
+      />
+      {getErrorCode(retryItem.error) === 'save_limit_reached' && (
+        <Button isCompact label="Upgrade" onPress={() => navigation.navigate('Plan')} />
+      )}
+    </>
+  );
+}

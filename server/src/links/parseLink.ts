@@ -62,7 +62,8 @@ function classifyPlatformUrl(url: URL, platform: Platform): Omit<Link, 'url'> {
     return { fetchUrl: url.href, canonicalUrl, source, type: 'short_link' };
   }
 
-  const postId = findPostId(platform, url);
+  const normalizedUrl = new URL(platform.canonicalOrigin + path + url.search);
+  const postId = findPostId(platform, normalizedUrl);
   if (postId !== undefined) {
     return {
       fetchUrl: platform.buildPostUrl(postId),
@@ -72,6 +73,5 @@ function classifyPlatformUrl(url: URL, platform: Platform): Omit<Link, 'url'> {
     };
   }
 
-  const canonicalUrl = canonicalizeUrl(new URL(platform.canonicalOrigin + path + url.search));
-  return { fetchUrl: url.href, canonicalUrl, source, type: 'page' };
+  return { fetchUrl: url.href, canonicalUrl: canonicalizeUrl(normalizedUrl), source, type: 'page' };
 }

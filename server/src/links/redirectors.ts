@@ -31,14 +31,14 @@ const WRAPPERS: readonly { pattern: RegExp; parameters: readonly string[] }[] = 
   },
   { pattern: /^l\.(?:instagram\.com|threads\.(?:com|net))\/$/, parameters: ['u'] },
   { pattern: /^lm?\.(?:facebook|messenger)\.com\/l\.php$/, parameters: ['u'] },
-  { pattern: /^(?:www\.)?tiktok\.com\/link\/v2\/?$/, parameters: ['target'] },
+  { pattern: /^(?:\w+\.)?tiktokv?\.com\/link\/v2\/*$/, parameters: ['target'] },
   { pattern: /^(?:www\.|m\.)?youtube\.com\/redirect$/, parameters: ['q'] },
   { pattern: /^out\.reddit\.com\//, parameters: ['url'] },
   { pattern: /^[\w-]+\.safelinks\.protection\.outlook\.com\//, parameters: ['url'] },
 ];
 
 export function isShortenerUrl(url: URL): boolean {
-  return SHORTENER_HOSTS.has(url.host.replace(/^www\./, '')) && url.pathname !== '/';
+  return SHORTENER_HOSTS.has(url.hostname.replace(/^www\./, '')) && url.pathname !== '/';
 }
 
 /** Returns the unvalidated target of a wrapper, or undefined when `url` is not a wrapper. */

@@ -1,8 +1,9 @@
 import type { LinkContent } from '../content.js';
 import type { PostDetails } from './postDetails.js';
 
-const COUNTS = String.raw`(?:[\d.,]+[KMB]? (?:likes?|comments?)[,.]? (?:- )?)*`;
-const QUOTED_CAPTION = String.raw`["“](?<caption>.*)["”]`;
+const COUNTS = String.raw`(?:[\d.,]+[KMB]? (?:likes?|comments?)[,.]? (?:- )?){0,2}`;
+/** A truncated caption has no closing quotation mark. */
+const QUOTED_CAPTION = String.raw`["“](?<caption>.*(?:…|\.{3})$|.*(?=["”]))`;
 
 /** The sentences in which the platforms embed a caption. */
 const FRAMED_CAPTION_PATTERNS = [

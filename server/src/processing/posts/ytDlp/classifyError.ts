@@ -2,7 +2,7 @@ import type { ItemErrorCode } from '../../../items/itemEnums.js';
 
 /** Rate limits are tested first, because their messages also mention logging in. */
 const REFUSED_PATTERNS = [
-  /rate-limit/i,
+  /rate-limit (?:reached|for)/,
   /HTTP Error (?:401|403|429)/,
   /Unexpected response from webpage request/,
   /Unable to (?:extract (?:universal|challenge) data|solve JS challenge)/,

@@ -2,6 +2,10 @@ import { z } from 'zod';
 
 /** Unknown fields are kept, because the download pass reads an entry back. */
 const entrySchema = z.looseObject({
+  /** Is `url` for a link that yt-dlp has not followed. */
+  _type: z.string().nullish(),
+  /** An entry with a single format has `url` instead of `formats`. */
+  url: z.string().nullish(),
   description: z.string().nullish(),
   uploader: z.string().nullish(),
   channel: z.string().nullish(),
@@ -31,5 +35,6 @@ export function listEntries(info: MediaInfo): MediaEntry[] {
 
 /** False for a photo, whose only format, if any, is its background music. */
 export function hasVideo(entry: MediaEntry): boolean {
-  return !entry.is_live && (entry.formats ?? []).some(({ vcodec }) => vcodec !== 'none');
+  if (entry.is_live || entry._type === 'url') return false;
+  return entry.formats?.some(({ vcodec }) => vcodec !== 'none') ?? Boolean(entry.url);
 }

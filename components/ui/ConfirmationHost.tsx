@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
@@ -28,6 +29,10 @@ function closeConfirmation(): void {
 
 export function ConfirmationHost() {
   const confirmation = useConfirmationStore((state) => state.confirmation);
+
+  // The store outlives the tree, which the error boundary can remount.
+  useEffect(() => closeConfirmation, []);
+
   if (!confirmation) return null;
 
   return (

@@ -17,6 +17,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -29,6 +30,7 @@ const config: ExpoConfig = {
     allowBackup: false,
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
@@ -50,6 +52,7 @@ const config: ExpoConfig = {
         androidIntentFilters: ['text/*'],
       },
     ],
+    './plugins/withShareAfterProcessDeath',
   ],
   extra: {
     apiUrl: process.env.EXPO_PUBLIC_API_URL,

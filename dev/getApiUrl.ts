@@ -1,13 +1,6 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-declare global {
-  interface Window {
-    /** Set by a browser test before the page loads, to use a server on a port of its choice. */
-    previewApiUrl?: string;
-  }
-}
-
 const DEV_SERVER_PORT = 3000;
 
 /** `EXPO_PUBLIC_API_URL`, or else the dev server on the host that served the bundle. */

@@ -21,7 +21,7 @@ registerApp(
   {
     transport: createNetworkTransport(getApiUrl()),
     identityProvider: testLoginProvider,
-    billing: createFakeBilling(),
+    billing: { ...createFakeBilling(), ...window.previewBilling },
     ...(Platform.OS === 'web' ? browserServices : phoneServices),
   },
   <TestLoginSheet />,

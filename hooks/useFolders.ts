@@ -2,7 +2,7 @@ import { useInfiniteQuery, useMutation, useQuery, type QueryClient } from '@tans
 import { useMemo } from 'react';
 
 import type { Folder, FolderItem } from '../services/api/types';
-import { removeFolder, storeFolder } from '../services/cache/folderCache';
+import { findCachedFolder, removeFolder, storeFolder } from '../services/cache/folderCache';
 import { removeItemFromFolder } from '../services/cache/itemCache';
 import { createFolderItemsQuery, createFoldersQuery } from '../services/cache/queries';
 import { invalidateFamilies } from '../services/cache/queryClient';
@@ -26,10 +26,8 @@ export function useFolder(folderId: string): Resource<Folder> {
   const query = useQuery({
     queryKey: queryKeys.folder(folderId),
     queryFn: ({ signal }) => api.request('GET /folders/{id}', { path: { id: folderId }, signal }),
-    initialData: () =>
-      queryClient.getQueryData<Folder[]>(queryKeys.folders())?.find(({ id }) => id === folderId),
   });
-  return useResource(query, query.data);
+  return useResource(query, query.data ?? findCachedFolder(queryClient, folderId));
 }
 
 export function useFolderItems(folderId: string): ListResource<FolderItem> {

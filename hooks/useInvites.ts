@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import type { Folder, InvitePreview } from '../services/api/types';
-import { storeFolder } from '../services/cache/folderCache';
+import type { InvitePreview } from '../services/api/types';
+import { findCachedFolder, storeFolder } from '../services/cache/folderCache';
 import { invalidateFamilies } from '../services/cache/queryClient';
 import { queryKeys } from '../services/cache/queryKeys';
 import { clearPendingInvite, usePendingInviteStore } from '../store/pendingInvite';
@@ -40,7 +40,7 @@ export function useRegenerateInvite(folderId: string) {
   return useMutation({
     mutationFn: () => api.request('POST /folders/{id}/invite', { path: { id: folderId } }),
     onSuccess: (invite) => {
-      const folder = queryClient.getQueryData<Folder>(queryKeys.folder(folderId));
+      const folder = findCachedFolder(queryClient, folderId);
       if (folder) storeFolder(queryClient, { ...folder, ...invite });
     },
   });

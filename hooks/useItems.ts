@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { isConnectionError } from '../services/api/apiError';
 import type { Category, Item, ItemSummary } from '../services/api/types';
 import {
-  listCachedItems,
+  findCachedItem,
   listItems,
   removeItemFromLists,
   storeItem,
@@ -30,15 +30,13 @@ export function useLibrary(category?: Category): ListResource<ItemSummary> {
   const { api, queryClient, shareQueue } = useRuntime();
   const query = useInfiniteQuery(createLibraryQuery(api, category));
 
-  // Offline, a category that was never loaded is filtered from the unfiltered list.
-  const fallbackData = isConnectionError(query.error)
-    ? queryClient.getQueryData(createLibraryQuery(api).queryKey)
-    : undefined;
-  const data = query.data ?? fallbackData;
-  const items = useMemo(
-    () => data && listItems(data).filter((item) => !category || item.category === category),
-    [data, category],
-  );
+  // Until a category has loaded, and offline, its items come from the unfiltered list.
+  const data = query.data ?? queryClient.getQueryData(createLibraryQuery(api).queryKey);
+  const isConclusive = query.data !== undefined || isConnectionError(query.error);
+  const items = useMemo(() => {
+    const matches = listItems(data).filter((item) => !category || item.category === category);
+    return data && (isConclusive || matches.length > 0) ? matches : undefined;
+  }, [data, category, isConclusive]);
   useItemPolling(items);
 
   const resource = useListResource(query, items);
@@ -53,14 +51,12 @@ export function useLibrary(category?: Category): ListResource<ItemSummary> {
 export function useItem(itemId: string): Resource<Item> & { isPartial: boolean } {
   const { api, queryClient } = useRuntime();
   const query = useQuery(createItemQuery(api, itemId));
+  const { data: item } = query;
+  useItemPolling(useMemo(() => item && [item], [item]));
 
-  const partialItem = useMemo(() => {
-    const summary = listCachedItems(queryClient).find(({ id }) => id === itemId);
-    return summary && { ...EMPTY_DETAILS, ...summary };
-  }, [queryClient, itemId]);
-  useItemPolling(useMemo(() => query.data && [query.data], [query.data]));
-
-  return { ...useResource(query, query.data ?? partialItem), isPartial: !query.data };
+  const summary = item ? undefined : findCachedItem(queryClient, itemId);
+  const partialItem = summary && { ...EMPTY_DETAILS, ...summary };
+  return { ...useResource(query, item ?? partialItem), isPartial: !item };
 }
 
 /** Shows the new category at once, and the old one again when the server does not confirm it. */
@@ -79,8 +75,7 @@ export function useSetCategory(itemId: string) {
     onMutate: async (category) => {
       await queryClient.cancelQueries({ queryKey });
       const previousItem =
-        queryClient.getQueryData<Item>(queryKey) ??
-        listCachedItems(queryClient).find(({ id }) => id === itemId);
+        queryClient.getQueryData<Item>(queryKey) ?? findCachedItem(queryClient, itemId);
       showCategory(category);
       return previousItem;
     },
@@ -101,7 +96,7 @@ export function useRetryItem(itemId: string) {
     mutationFn: () => api.request('POST /items/{id}/retry', { path: { id: itemId } }),
     onSuccess: (item) => {
       storeItem(queryClient, item);
-      invalidateFamilies(queryClient, 'usage');
+      invalidateFamilies(queryClient, 'library', 'folderItems', 'usage');
     },
   });
 }
@@ -113,7 +108,15 @@ export function useDeleteItem(itemId: string) {
     onSuccess: () => {
       removeItemFromLists(queryClient, itemId);
       queryClient.removeQueries({ queryKey: queryKeys.item(itemId) });
-      invalidateFamilies(queryClient, 'folders', 'folder', 'search', 'questions');
+      invalidateFamilies(
+        queryClient,
+        'library',
+        'folders',
+        'folder',
+        'folderItems',
+        'search',
+        'questions',
+      );
     },
   });
 }

@@ -38,17 +38,25 @@ export function useAsk(): AskState {
   const { ask, current, clear } = useCurrentQuestion();
   const query = useInfiniteQuery(createQuestionsQuery(api));
 
+  // The stream does not name the current question's id, but it is the first one that is newer.
+  const [previousQuestionId, setPreviousQuestionId] = useState<string>();
   const currentText = current?.text;
   const questions = useMemo(
     () =>
       query.data?.pages
         .flatMap((page) => page.questions)
-        .filter((question, index) => index > 0 || question.text !== currentText),
-    [query.data, currentText],
+        .filter(
+          ({ id, text }, index) => index > 0 || id === previousQuestionId || text !== currentText,
+        ),
+    [query.data, previousQuestionId, currentText],
   );
 
   return {
-    ask,
+    ask(text) {
+      if (current?.status === 'streaming') return;
+      setPreviousQuestionId(query.data?.pages[0]?.questions[0]?.id);
+      ask(text);
+    },
     current,
     clear,
     history: useListResource(query, questions),
@@ -83,7 +91,6 @@ function useCurrentQuestion(): Pick<AskState, 'ask' | 'current' | 'clear'> {
   const sourceQueries = useQueries({ queries: (mutation.data ?? []).map(createSourceQuery) });
 
   function ask(text: string): void {
-    if (mutation.isPending) return;
     setAnswer('');
     mutation.mutate(text.trim());
   }

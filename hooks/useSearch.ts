@@ -12,7 +12,7 @@ import { useIsOnline } from './useConnectivity';
 import { useResource, type Resource } from './useResource';
 import { useRuntime } from './useRuntime';
 
-const DEBOUNCE_MS = 250;
+export const DEBOUNCE_MS = 250;
 const NO_RESULTS: SearchResult[] = [];
 
 export type SearchResource = Resource<SearchResult[]> & {

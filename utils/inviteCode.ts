@@ -8,6 +8,9 @@ export function parseInviteLink(text: string): string | null {
 
 /** Reads an invite code in any letter case, with spaces or dashes, or from a pasted invitation. */
 export function parseInviteCode(text: string): string | null {
-  const code = text.replace(/[\s\p{Dash_Punctuation}\p{Format}]/gu, '').toUpperCase();
+  const code = text
+    .normalize('NFKC')
+    .replace(/[\s\p{Dash_Punctuation}\p{Format}]/gu, '')
+    .toUpperCase();
   return INVITE_CODE.test(code) ? code : parseInviteLink(text);
 }

@@ -3,13 +3,6 @@ import { useEffect } from 'react';
 import type { Services } from '../../services/services';
 import type { ShareHandler } from '../../services/shareReceiver';
 
-declare global {
-  interface Window {
-    /** Delivers a share to the preview as the system share sheet would. */
-    injectShare?: ShareHandler;
-  }
-}
-
 const SESSION_KEY = 'tuckaway.session';
 
 /** Pasting outside a text field, or calling `window.injectShare`, counts as a share. */

@@ -57,6 +57,8 @@ export const netInfoMock = {
 
 export const linkingMock = {
   openURL: jest.fn(async () => true),
+  createURL: (path: string) => `tuckaway://${path}`,
+  useLinkingURL: () => device.initialUrl,
   getInitialURL: async () => device.initialUrl,
   addEventListener: (_type: string, listener: Listener<{ url: string }>) => ({
     remove: device.incomingUrl.subscribe(listener),

@@ -92,6 +92,13 @@ export async function advanceTime(milliseconds: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(1));
 }
 
+/** Resolves to the result of `action`, after the renders that it causes. */
+export async function runAction<T>(action: () => T): Promise<Awaited<T>> {
+  const result = await act(async () => await action());
+  await advanceTime(0);
+  return result;
+}
+
 function createSessionJson({ sessions, user }: InMemoryApi): string {
   const { access_token: accessToken, refresh_token: refreshToken } = sessions.issueTokens(user);
   return JSON.stringify({ accessToken, refreshToken, profile: user });

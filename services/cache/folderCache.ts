@@ -6,6 +6,13 @@ import type { Folder, Item } from '../api/types';
 import { invalidateFamilies } from './queryClient';
 import { queryKeys } from './queryKeys';
 
+export function findCachedFolder(queryClient: QueryClient, folderId: string): Folder | undefined {
+  return (
+    queryClient.getQueryData<Folder>(queryKeys.folder(folderId)) ??
+    queryClient.getQueryData<Folder[]>(queryKeys.folders())?.find(({ id }) => id === folderId)
+  );
+}
+
 /** Shows a created, joined or changed folder in the folder list and in its own screen. */
 export function storeFolder(queryClient: QueryClient, folder: Folder): void {
   queryClient.setQueryData(queryKeys.folder(folder.id), folder);

@@ -17,6 +17,10 @@ export function listCachedItems(queryClient: QueryClient): ItemSummary[] {
   return [...new Map(items.map((item) => [item.id, item])).values()];
 }
 
+export function findCachedItem(queryClient: QueryClient, itemId: string): ItemSummary | undefined {
+  return listCachedItems(queryClient).find(({ id }) => id === itemId);
+}
+
 export function toItemSummary(item: Item): ItemSummary {
   const { owner_display_name, caption, transcript, screen_text, page_text, folders, ...summary } =
     item;

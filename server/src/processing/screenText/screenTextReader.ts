@@ -1,13 +1,25 @@
 import { TaskPool } from '../../tasks/taskPool.js';
-import { composeText } from './composeText.js';
+import { groupBlocks } from './groupBlocks.js';
 import type { RgbImage } from './rgbImage.js';
 import type { ScreenTextTasks } from './screenTextTasks.js';
 import type { TextRow } from './textBox.js';
-import { stabilizeRows } from './trackRows.js';
+import { countWords } from './textSimilarity.js';
+import { isSameText } from './trackRows.js';
 
-const FRAME_DETECTION_PIXELS = 416 * 736;
+/** Overlays are large, so a video frame can be searched at a lower resolution than a photo. */
+const FRAME_DETECTION_PIXELS = 352 * 640;
 const PHOTO_DETECTION_PIXELS = 960 * 960;
+/** Word-by-word captions show at most this many words at a time. */
+const MAX_FRAGMENT_WORDS = 4;
 const TASK_TIMEOUT_MS = 180_000;
+
+interface Sample {
+  frame: RgbImage;
+  /** The frames one second before and after, where the video has them. */
+  adjacentFrames: RgbImage[];
+}
+
+type SampleReading = Sample & { rows: TextRow[] };
 
 /** Reads text in a child process, one image per task, so that concurrent calls interleave. */
 export class ScreenTextReader {
@@ -17,34 +29,87 @@ export class ScreenTextReader {
     environment: { ORT_DISABLE_TELEMETRY: '1' },
   });
 
-  /** `frames` are one second apart. Every second one is sampled. */
-  async readFrames(frames: AsyncIterable<RgbImage>, signal: AbortSignal) {
-    const samples: TextRow[][] = [];
-    let frameIndex = 0;
-    for await (const frame of frames) {
-      if (frameIndex++ % 2 === 0)
-        samples.push(await this.readImage(frame, FRAME_DETECTION_PIXELS, signal));
+  /** Reads every second one of `frames`, which are one second apart. */
+  async readFrames(
+    frames: AsyncIterable<RgbImage>,
+    signal: AbortSignal,
+  ): Promise<string | undefined> {
+    const rowsBySample: TextRow[][] = [];
+    let pending: SampleReading | undefined;
+    const finishPending = async (nextRows: TextRow[]) => {
+      if (!pending) return;
+      const adjacentRows = [...(rowsBySample.at(-1) ?? []), ...nextRows];
+      rowsBySample.push(await this.dropFragments(pending, adjacentRows, signal));
+    };
+
+    for await (const sample of selectSamples(frames)) {
+      const input = { image: sample.frame, detectionPixels: FRAME_DETECTION_PIXELS };
+      const rows = await this.pool.run('readImage', input, toRunOptions(signal));
+      await finishPending(rows);
+      pending = { ...sample, rows };
     }
-    return composeText(stabilizeRows(samples));
+    await finishPending([]);
+    return this.pool.run('composeVideoText', rowsBySample, toRunOptions(signal));
   }
 
-  async readImages(images: AsyncIterable<RgbImage>, signal: AbortSignal) {
-    const samples: TextRow[][] = [];
+  async readImages(
+    images: AsyncIterable<RgbImage>,
+    signal: AbortSignal,
+  ): Promise<string | undefined> {
+    const rowsByImage: TextRow[][] = [];
     for await (const image of images) {
-      samples.push(await this.readImage(image, PHOTO_DETECTION_PIXELS, signal));
+      const input = { image, detectionPixels: PHOTO_DETECTION_PIXELS };
+      rowsByImage.push(await this.pool.run('readImage', input, toRunOptions(signal)));
     }
-    return composeText(samples);
+    return this.pool.run('composePhotoText', rowsByImage, toRunOptions(signal));
   }
 
   close(): Promise<void> {
     return this.pool.close();
   }
 
-  private readImage(image: RgbImage, detectionPixels: number, signal: AbortSignal) {
-    return this.pool.run(
-      'readImage',
-      { image, detectionPixels },
-      { timeoutMs: TASK_TIMEOUT_MS, signal },
-    );
+  /**
+   * Removes fragments of word-by-word captions: a few words that are on screen neither a second
+   * before nor a second after. A short label that stays for two seconds is kept.
+   */
+  private async dropFragments(
+    { rows, adjacentFrames }: SampleReading,
+    adjacentRows: TextRow[],
+    signal: AbortSignal,
+  ): Promise<TextRow[]> {
+    if (adjacentFrames.length === 0) return rows;
+    const isAbsentFrom = (others: TextRow[]) => (row: TextRow) =>
+      !others.some((other) => isSameText(row, other));
+
+    let fragments = groupBlocks(rows)
+      .filter((block) => countWords(block.map(({ text }) => text).join(' ')) <= MAX_FRAGMENT_WORDS)
+      .flat()
+      .filter(isAbsentFrom(adjacentRows));
+    for (const image of adjacentFrames) {
+      if (fragments.length === 0) break;
+      const input = { image, boxes: fragments.map(({ box }) => box) };
+      const readings = await this.pool.run('readBoxes', input, toRunOptions(signal));
+      fragments = fragments.filter(isAbsentFrom(readings));
+    }
+    return rows.filter((row) => !fragments.includes(row));
   }
+}
+
+function toRunOptions(signal: AbortSignal) {
+  return { timeoutMs: TASK_TIMEOUT_MS, signal };
+}
+
+async function* selectSamples(frames: AsyncIterable<RgbImage>): AsyncGenerator<Sample> {
+  let framesBefore: RgbImage[] = [];
+  let sampledFrame: RgbImage | undefined;
+  for await (const frame of frames) {
+    if (sampledFrame) {
+      yield { frame: sampledFrame, adjacentFrames: [frame, ...framesBefore] };
+      framesBefore = [frame];
+      sampledFrame = undefined;
+    } else {
+      sampledFrame = frame;
+    }
+  }
+  if (sampledFrame) yield { frame: sampledFrame, adjacentFrames: framesBefore };
 }

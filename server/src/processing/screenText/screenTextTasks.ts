@@ -2,6 +2,7 @@ import { setPriority } from 'node:os';
 import sharp from 'sharp';
 import workerpool from 'workerpool';
 import { MEDIA_PRIORITY } from '../video/ffmpeg.js';
+import { composePhotoText, composeVideoText } from './composeText.js';
 import type { RgbImage } from './rgbImage.js';
 import type { TextBox, TextRow } from './textBox.js';
 import { loadTextDetector } from './textDetector.js';
@@ -31,7 +32,7 @@ async function readImage(input: { image: RgbImage; detectionPixels: number }): P
   return readBoxes({ image: input.image, boxes: boxes.slice(0, MAX_BOX_COUNT) });
 }
 
-const tasks = { readImage, readBoxes };
+const tasks = { readImage, readBoxes, composeVideoText, composePhotoText };
 export type ScreenTextTasks = typeof tasks;
 
 workerpool.worker(tasks);

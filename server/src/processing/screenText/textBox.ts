@@ -17,8 +17,8 @@ export interface TextRow {
   minConfidence: number;
 }
 
-export const getLeft = (box: TextBox) => box.centerX - box.width / 2;
-export const getRight = (box: TextBox) => box.centerX + box.width / 2;
+const getLeft = (box: TextBox) => box.centerX - box.width / 2;
+const getRight = (box: TextBox) => box.centerX + box.width / 2;
 
 /** Returns the width that the boxes share, which is negative when there is a gap between them. */
 export function getHorizontalOverlap(first: TextBox, second: TextBox): number {
@@ -32,4 +32,19 @@ export function isSameRow(first: TextBox, second: TextBox): boolean {
 export function isSamePosition(first: TextBox, second: TextBox): boolean {
   const overlap = getHorizontalOverlap(first, second);
   return isSameRow(first, second) && overlap > Math.min(first.width, second.width) / 2;
+}
+
+/** Returns the upright box that spans two boxes of one row. */
+export function mergeBoxes(first: TextBox, second: TextBox): TextBox {
+  const left = Math.min(getLeft(first), getLeft(second));
+  const right = Math.max(getRight(first), getRight(second));
+  const top = Math.min(first.centerY - first.height / 2, second.centerY - second.height / 2);
+  const bottom = Math.max(first.centerY + first.height / 2, second.centerY + second.height / 2);
+  return {
+    centerX: (left + right) / 2,
+    centerY: (top + bottom) / 2,
+    width: right - left,
+    height: bottom - top,
+    angle: 0,
+  };
 }

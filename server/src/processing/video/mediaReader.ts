@@ -41,10 +41,16 @@ export function createMediaReader(options: MediaReaderOptions): MediaReader {
     environment: { ORT_DISABLE_TELEMETRY: '1' },
   });
 
-  async function readFrames(path: string, stream: VideoStream, context: AttemptContext) {
+  async function readFrames(
+    path: string,
+    stream: VideoStream | undefined,
+    context: AttemptContext,
+  ) {
+    if (!stream) return undefined;
+    const frames = decodeFrames(ffmpegPath, path, stream, context.signal);
     const coverSelector = new CoverSelector();
     async function* iterateFrames() {
-      for await (const frame of decodeFrames(ffmpegPath, path, stream, context.signal)) {
+      for await (const frame of frames) {
         coverSelector.addFrame(frame);
         yield frame;
       }
@@ -53,7 +59,12 @@ export function createMediaReader(options: MediaReaderOptions): MediaReader {
     return { screenText, coverPath: await coverSelector.writeCover(context.workingDirectory) };
   }
 
-  async function readSpeech(path: string, streamIndex: number, context: AttemptContext) {
+  async function readSpeech(
+    path: string,
+    streamIndex: number | undefined,
+    context: AttemptContext,
+  ) {
+    if (streamIndex === undefined) return undefined;
     const result = await speechPool.run(
       'transcribeAudio',
       { ffmpegPath, path, streamIndex, speech, workingDirectory: context.workingDirectory },
@@ -73,10 +84,8 @@ export function createMediaReader(options: MediaReaderOptions): MediaReader {
         signal: AbortSignal.any([signal, failureController.signal]),
       };
       const branches = [
-        videoStream && readFrames(path, videoStream, context),
-        subtitles || audioStreamIndex === undefined
-          ? undefined
-          : readSpeech(path, audioStreamIndex, context),
+        readFrames(path, videoStream, context),
+        readSpeech(path, subtitles ? undefined : audioStreamIndex, context),
       ] as const;
 
       try {

@@ -26,6 +26,7 @@ export async function runProcess(start: () => Promise<Service | void>): Promise<
 
   // The listeners stay, because npm and a terminal may each deliver the same signal.
   await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
-  setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
+  setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS);
   await service.stop();
+  process.exit(0);
 }

@@ -1,7 +1,7 @@
 import pg from 'pg';
 import type { Logger } from '../logger.js';
 
-const CONNECTION_TIMEOUT_MS = 5_000;
+const CONNECTION_TIMEOUT_MS = 15_000;
 
 /** A pool, or a client inside a transaction. */
 export type Database = Pick<pg.Pool, 'query'>;

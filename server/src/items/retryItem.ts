@@ -23,10 +23,10 @@ export function retryItem(
       [itemId],
     );
     if (!item) return;
+    if (item.status === 'failed') await chargeUsage(db, 'saves', userId, itemId);
+    await jobQueue.enqueueItem(db, itemId, selectQueue(item.kind));
     if (item.status !== 'queued') {
       await db.query('UPDATE items SET failure_count = 0, error = NULL WHERE id = $1', [itemId]);
     }
-    if (item.status === 'failed') await chargeUsage(db, 'saves', userId, itemId);
-    await jobQueue.enqueueItem(db, itemId, selectQueue(item.kind));
   });
 }

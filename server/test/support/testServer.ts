@@ -3,29 +3,32 @@ import { readdirSync } from 'node:fs';
 import supertest from 'supertest';
 import { afterAll, expect, vi } from 'vitest';
 import { createScratchEnvironment } from '../../dev/scratchEnvironment.js';
+import { createLoopbackPolicy } from '../../dev/standalone/loopbackPolicy.js';
 import { fakeReceiptVerifier, testLoginVerifier } from '../../dev/standIns.js';
 import { apiConfigSchema, parseConfig, workerConfigSchema } from '../../src/config.js';
 import { createPool } from '../../src/db/pool.js';
 import { startApi } from '../../src/http/startApi.js';
 import { createLogger } from '../../src/logger.js';
-import { createFetchPolicy } from '../../src/processing/download/fetchPolicy.js';
 import { startWorker } from '../../src/processing/startWorker.js';
-
-/** Allows the given loopback origins, and resolves no other host name. */
-export function createLoopbackPolicy(allowedOrigins = []) {
-  return createFetchPolicy({
-    allowedOrigins,
-    lookup: (hostname) => Promise.reject(new Error(`Tests do not resolve ${hostname}`)),
-  });
-}
 
 /**
  * Starts the API on a database of its own, until the test file ends. Call it at the top level.
- * No worker runs before `startWorker` is called.
+ * No worker runs before `startWorker` is called. With `databasePort`, the API and the workers
+ * connect through the proxy on that loopback port.
  */
-export async function startTestServer({ settings = {}, allowedOrigins = [], adapters = {} } = {}) {
+export async function startTestServer({
+  settings = {},
+  allowedOrigins = [],
+  adapters = {},
+  databasePort,
+} = {}) {
   const scratch = await createScratchEnvironment();
   const environment = { ...scratch.environment, ...settings };
+  if (databasePort) {
+    const url = new URL(environment.DATABASE_URL);
+    url.host = `127.0.0.1:${databasePort}`;
+    environment.DATABASE_URL = url.href;
+  }
   const logger = adapters.logger ?? createLogger(environment.LOG_LEVEL);
   const fetchPolicy = adapters.fetchPolicy ?? createLoopbackPolicy(allowedOrigins);
   const pool = createPool(scratch.environment.DATABASE_URL, logger);

@@ -1,21 +1,45 @@
 import { Readability } from '@mozilla/readability';
-import { readBlocks, toComparisonKey, type TextBlock } from './textBlocks.js';
+import { removeClutter } from './clutter.js';
+import { countCharacters, readBlocks, type TextBlock } from './textBlocks.js';
+
+const MAX_LINK_DENSITY = 0.5;
+const MIN_ARTICLE_LENGTH = 200;
+const MIN_PROSE_BLOCK_LENGTH = 80;
+const MIN_MISSED_PROSE_LENGTH = 600;
 
 export interface Article {
   blocks: TextBlock[];
   byline?: string;
 }
 
-/** Finds the main text. Readability changes `document`, so this must be its last reader. */
-export function readArticle(document: Document, title: string | undefined): Article {
+const isUnlinked = ({ linkDensity }: TextBlock) => linkDensity < MAX_LINK_DENSITY;
+
+/** True when Readability chose a teaser list or a legal notice and left the prose behind. */
+function hasMissedContent(articleBlocks: TextBlock[], pageBlocks: TextBlock[]): boolean {
+  const proseBlocks = pageBlocks.filter(({ text }) => text.length >= MIN_PROSE_BLOCK_LENGTH);
+  return (
+    countCharacters(articleBlocks.filter(isUnlinked)) < MIN_ARTICLE_LENGTH &&
+    countCharacters(proseBlocks.filter(isUnlinked)) > MIN_MISSED_PROSE_LENGTH
+  );
+}
+
+function listBlocksAfterTitle(pageBlocks: TextBlock[], title: string): TextBlock[] {
+  const titleIndex = pageBlocks.findIndex(({ type, text }) => type === 'heading' && text === title);
+  return pageBlocks.slice(titleIndex + 1).filter(isUnlinked);
+}
+
+/**
+ * Finds the main text among `pageBlocks`, which are the blocks of the whole `document`.
+ * Readability changes `document`, so this must be its last reader.
+ */
+export function readArticle(document: Document, pageBlocks: TextBlock[], title = ''): Article {
   const article = new Readability(document, {
     disableJSONLD: true,
     serializer: readBlocks,
   }).parse();
-  const titleKey = toComparisonKey(title ?? '');
-  const blocks = (article?.content ?? []).filter(
-    ({ text }, index, allBlocks) =>
-      index > 2 || allBlocks.length === 1 || toComparisonKey(text) !== titleKey,
-  );
-  return { blocks, byline: article?.byline ?? undefined };
+  const articleBlocks = article?.content ?? [];
+  const blocks = hasMissedContent(articleBlocks, pageBlocks)
+    ? listBlocksAfterTitle(pageBlocks, title)
+    : articleBlocks;
+  return { blocks: removeClutter(blocks, title), byline: article?.byline ?? undefined };
 }

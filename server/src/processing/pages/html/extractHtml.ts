@@ -2,21 +2,27 @@ import { decodeText } from '../decodeText.js';
 import type { DocumentInput, PageFields, ParsedPage } from '../parsedPage.js';
 import { readArticle } from './article.js';
 import { removeBoilerplate } from './boilerplate.js';
-import {
-  detectInterstitial,
-  isConsentNotice,
-  isPlaceholder,
-  readInterstitialSignals,
-} from './interstitial.js';
+import { detectInterstitial, readInterstitialSignals } from './interstitial.js';
 import { findVideoUrl, isVideoMainContent } from './mainVideo.js';
 import { listCoverUrls, readAuthor, readDescription, readTitle } from './metadata.js';
-import { appendRemainder } from './pageText.js';
-import { readProduct, renderProduct } from './product.js';
-import { readStructuredRecipes, renderRecipe } from './recipe.js';
-import { readRecipeSections } from './recipeSections.js';
+import { buildPageText } from './pageText.js';
+import { isConsentNotice, isPlaceholder } from './placeholder.js';
+import { readProduct } from './product.js';
 import { SourcePage } from './sourcePage.js';
 import { listLines } from './structuredData.js';
-import { readBlocks, renderBlocks } from './textBlocks.js';
+import { readStructuredRecipe } from './structuredRecipe.js';
+import { countCharacters, readBlocks } from './textBlocks.js';
+
+/** A page with more text than this is worth saving even if it then refreshes to another URL. */
+const MAX_REDIRECT_PAGE_LENGTH = 300;
+
+function readRefreshUrl(page: SourcePage): string | undefined {
+  const match = /^\d\s*[;,]\s*(?:url\s*=\s*)?['"]?([^'"]+)/i.exec(
+    page.getMetaValue('refresh') ?? '',
+  );
+  const url = page.resolveUrl(match?.[1]);
+  return url === page.url ? undefined : url;
+}
 
 export function extractHtml(input: DocumentInput): ParsedPage {
   const page = new SourcePage(decodeText(input), input.url);
@@ -24,45 +30,44 @@ export function extractHtml(input: DocumentInput): ParsedPage {
   const title = readTitle(page);
   const coverUrls = listCoverUrls(page);
   const videoUrl = findVideoUrl(page);
-  const [structuredRecipe] = readStructuredRecipes(page);
+  const structuredRecipe = readStructuredRecipe(page);
   const product = structuredRecipe ? undefined : readProduct(page, title);
 
-  removeBoilerplate(page.document.body);
-  const sections = product ? undefined : readRecipeSections(readBlocks(page.document.body));
-  const recipe =
-    (structuredRecipe && {
-      ...structuredRecipe,
-      ingredients: structuredRecipe.ingredients.length
-        ? structuredRecipe.ingredients
-        : (sections?.ingredients ?? []),
-      steps: structuredRecipe.steps.length ? structuredRecipe.steps : (sections?.steps ?? []),
-    }) ||
-    sections;
-  const article = readArticle(page.document, title);
-  const blocks =
-    isPlaceholder(article.blocks) || isConsentNotice(article.blocks) ? [] : article.blocks;
+  // From here on, the document no longer holds the whole page.
+  const { hasConsentBanner } = removeBoilerplate(page.document.body);
+  const pageBlocks = readBlocks(page.document.body);
+  const { blocks, byline } = readArticle(page.document, pageBlocks, title);
+  const hasConsentNotice = isConsentNotice(blocks);
+  const articleBlocks = hasConsentNotice || isPlaceholder(blocks) ? [] : blocks;
+  const { pageText, categoryHint } = buildPageText({
+    structuredRecipe,
+    product,
+    pageBlocks,
+    articleBlocks,
+  });
+
+  if (!categoryHint) {
+    const type = detectInterstitial(signals, blocks);
+    if (type) return { status: 'interstitial', type };
+    const url = readRefreshUrl(page);
+    const isRedirectPage = countCharacters(blocks) <= MAX_REDIRECT_PAGE_LENGTH;
+    if (url && isRedirectPage && !signals.hasOpenGraphTags) return { status: 'redirect', url };
+  }
 
   const fields: PageFields = {
-    title,
-    author: readAuthor(page, article.byline),
+    title: product?.name ?? title,
+    author: readAuthor(page, byline),
     description: readDescription(page),
+    pageText: pageText || listLines(page.articleEntity?.articleBody).join('\n\n'),
+    categoryHint,
   };
-  if (recipe) {
-    fields.pageText = appendRemainder(renderRecipe(recipe), blocks);
-    fields.categoryHint = 'recipe';
-  } else if (product) {
-    fields.pageText = appendRemainder(renderProduct(product), blocks);
-    fields.categoryHint = 'product';
-  } else {
-    const type = detectInterstitial(signals, article.blocks);
-    if (type) return { status: 'interstitial', type };
-    fields.pageText =
-      renderBlocks(blocks) || listLines(page.articleEntity?.articleBody).join('\n\n');
-  }
-  if (videoUrl && !product && isVideoMainContent(page, fields.pageText.length)) {
+  if (videoUrl && !product && isVideoMainContent(page, countCharacters(articleBlocks))) {
     return { status: 'content', fields, coverUrls, videoUrl };
   }
   if (fields.pageText) return { status: 'content', fields, coverUrls };
-  if (!signals.hasOpenGraphTags) return { status: 'empty' };
-  return { status: 'content', fields: { ...fields, notice: 'metadata_only' }, coverUrls };
+  if (signals.hasOpenGraphTags) {
+    return { status: 'content', fields: { ...fields, notice: 'metadata_only' }, coverUrls };
+  }
+  if (hasConsentBanner || hasConsentNotice) return { status: 'interstitial', type: 'consent' };
+  return { status: 'empty' };
 }

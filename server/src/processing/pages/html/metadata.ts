@@ -1,6 +1,7 @@
 import type { SourcePage } from './sourcePage.js';
 import { getText, isEntity, listLines, listValues } from './structuredData.js';
-import { collapseWhitespace, readLines, toComparisonKey } from './textBlocks.js';
+import { collapseWhitespace, toComparisonKey } from './strings.js';
+import { readLines } from './textBlocks.js';
 
 const TITLE_SEPARATOR_PATTERN = /(\s[-–—·•»/]\s|\s?[|｜]\s?|\s::\s)/;
 const MIN_SITE_KEY_LENGTH = 3;
@@ -39,7 +40,19 @@ function removeSiteName(title: string, siteKeys: string[]): string {
   const siteIndex = parts.findIndex(
     (part, index) => index > 0 && index % 2 === 0 && isSiteName(part, siteKeys),
   );
-  return parts.slice(0, siteIndex > 0 ? siteIndex - 1 : undefined).join('');
+  return parts
+    .slice(0, siteIndex > 0 ? siteIndex - 1 : undefined)
+    .join('')
+    .replace(/\s[-–—|]$/, '');
+}
+
+/** True when `title` is `heading` with additions for search engines, such as a slogan. */
+function isCoreOfTitle(heading: string, title: string): boolean {
+  const headingKey = toComparisonKey(heading);
+  const titleKey = toComparisonKey(title);
+  if (headingKey === titleKey || !titleKey.includes(headingKey)) return false;
+  const firstSegmentKey = toComparisonKey(title.split(TITLE_SEPARATOR_PATTERN)[0] ?? '');
+  return headingKey === firstSegmentKey || headingKey.length * 2 >= titleKey.length;
 }
 
 export function readDocumentTitle(page: SourcePage): string {
@@ -60,20 +73,14 @@ export function readTitle(page: SourcePage): string | undefined {
   const title = candidates.find((candidate) => !isSiteName(candidate, siteKeys)) ?? candidates[0];
   if (!title) return undefined;
 
-  // A heading that repeats the title up to a separator shows that the rest is not part of it.
-  const parts = title.split(TITLE_SEPARATOR_PATTERN);
-  const prefixKeys = parts.map((_part, index) =>
-    toComparisonKey(parts.slice(0, index + 1).join('')),
-  );
-  const heading = headings.find((text) => prefixKeys.includes(toComparisonKey(text)));
-  return heading && toComparisonKey(heading) !== prefixKeys.at(-1) ? heading : title;
+  return headings.find((heading) => isCoreOfTitle(heading, title)) ?? title;
 }
 
 export function readAuthor(page: SourcePage, byline: string | undefined): string | undefined {
   const [entity] = page.findEntities(/(Recipe|Article|Posting|VideoObject)$/);
   const names = [...new Set(listLines(entity?.author))].slice(0, MAX_AUTHOR_COUNT);
   return [names.join(', '), page.getMetaText('author'), page.getMetaText('article:author'), byline]
-    .map((name) => collapseWhitespace(name ?? '').replace(/^by:? /i, ''))
+    .map((name) => collapseWhitespace(name ?? '').replace(/^(by|von|par|por|door):? /i, ''))
     .find((name) => name && !/^https?:|\d{4}/.test(name));
 }
 

@@ -1,16 +1,20 @@
 import { getNameWords } from './boilerplate.js';
-import { collapseWhitespace, isElement } from './textBlocks.js';
+import { collapseWhitespace } from './strings.js';
+import { isElement } from './textBlocks.js';
 
 /** A price further from the product's heading than this belongs to another product. */
 const MAX_HEADING_DISTANCE = 400;
 const MAX_PRICE_LABEL_LENGTH = 60;
+const MIN_PROSE_LENGTH = 250;
 
 const CURRENCY_CODES = Intl.supportedValuesOf('currency').join('|');
 const CURRENCY = `(?:[A-Z]{0,2}\\p{Sc}|(?<!\\p{L})(?:${CURRENCY_CODES}|[kK][rn]|Rs|zł|Kč|Ft|lei|TL|руб|грн|лв)(?!\\p{L})\\.?|[円元원])`;
 const AMOUNT = '(?:\\d{1,3}(?: \\d{3})+|\\d+)(?:[.,’]\\d+)*';
 const PRICE_PATTERN = new RegExp(`${CURRENCY} ?${AMOUNT}|${AMOUNT} ?${CURRENCY}`, 'u');
+const PRICE_NAME_PATTERN = /price|preis|prix|precio|prezzo|preco|prijs/;
+const BUY_NAME_PATTERN = /\b(add ?(to)? ?(cart|basket|bag)|buy ?(btn|button|box|now))\b/;
 const OTHER_PRICE_NAME_PATTERN =
-  /\b(old|was|before|compare|strike\w*|rrp|msrp|original|previous|saving|save|shipping|delivery|related|minicart)\b/;
+  /\b((price)?old(price)?|was|before|compare|strike\w*|rrp|msrp|original|previous|saving|save|shipping|delivery|related|minicart)\b/;
 
 /** Reads "1,299.00", "1.299,00" and "1299". One separator before three digits groups thousands. */
 export function parseAmount(text: string | undefined): number | undefined {
@@ -51,20 +55,40 @@ function readCurrentText(node: Node): string {
   return [...node.childNodes].map(readCurrentText).join('');
 }
 
-/** Returns the first current price after `heading`, in the page's own notation. */
-export function findVisiblePrice(heading: Element): string | undefined {
+function readPriceLabel(element: Element): string | undefined {
+  if (collapseWhitespace(element.textContent).length > MAX_PRICE_LABEL_LENGTH) return undefined;
+  const price = PRICE_PATTERN.exec(collapseWhitespace(readCurrentText(element)))?.[0];
+  return parseAmount(price) ? price : undefined;
+}
+
+/** Returns the elements that follow `heading`, without those inside another price. */
+function listNearbyElements(heading: Element): Element[] {
   const elements = [...heading.ownerDocument.body.querySelectorAll('*')];
   const startIndex = elements.indexOf(heading);
   let skippedElement: Element | undefined;
-  for (const element of elements.slice(startIndex, startIndex + MAX_HEADING_DISTANCE)) {
-    if (skippedElement?.contains(element)) continue;
-    if (isOtherPrice(element)) skippedElement = element;
-    else if (/price|preis|prix|precio|prezzo|preco|prijs/.test(getNameWords(element))) {
-      const text = collapseWhitespace(readCurrentText(element));
-      const price =
-        text.length <= MAX_PRICE_LABEL_LENGTH ? PRICE_PATTERN.exec(text)?.[0] : undefined;
-      if (parseAmount(price)) return price;
-    }
-  }
-  return undefined;
+  return elements.slice(startIndex, startIndex + MAX_HEADING_DISTANCE).filter((element) => {
+    if (!skippedElement?.contains(element) && isOtherPrice(element)) skippedElement = element;
+    return !skippedElement?.contains(element);
+  });
+}
+
+/**
+ * Returns the first current price after `heading`, in the page's own notation. On a page with no
+ * other sign of a shop, only an element named as a price and placed before any prose counts.
+ */
+export function findVisiblePrice(
+  heading: Element,
+  { isDeclaredProduct }: { isDeclaredProduct: boolean },
+): string | undefined {
+  const elements = listNearbyElements(heading);
+  const isShop =
+    isDeclaredProduct || elements.some((element) => BUY_NAME_PATTERN.test(getNameWords(element)));
+  const proseIndex = elements.findIndex(
+    (element) => element.localName === 'p' && element.textContent.trim().length > MIN_PROSE_LENGTH,
+  );
+  const namedElements = elements
+    .slice(0, isDeclaredProduct || proseIndex < 0 ? undefined : proseIndex)
+    .filter((element) => PRICE_NAME_PATTERN.test(getNameWords(element)));
+  const otherElements = isShop && (isDeclaredProduct || proseIndex < 0) ? elements : [];
+  return [...namedElements, ...otherElements].map(readPriceLabel).find(Boolean);
 }

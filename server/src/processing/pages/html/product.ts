@@ -1,7 +1,8 @@
 import { findVisiblePrice, formatPrice, parseAmount } from './price.js';
 import type { SourcePage } from './sourcePage.js';
 import { getText, isEntity, listLines, listValues, type Entity } from './structuredData.js';
-import { readLines, toComparisonKey } from './textBlocks.js';
+import { toComparisonKey } from './strings.js';
+import { readLines } from './textBlocks.js';
 
 export interface Product {
   name: string;
@@ -51,30 +52,54 @@ function readMetaPrice(page: SourcePage): string | undefined {
   return amount ? formatPrice(amount, currency) : undefined;
 }
 
+/** Returns the heading that names the product, or else the page's last top-level heading. */
+function findHeading(page: SourcePage, names: (string | undefined)[]): Element | undefined {
+  const mainHeadings = [...page.document.querySelectorAll('h1')];
+  const namedHeading = [...mainHeadings, ...page.document.querySelectorAll('h2')].find((heading) =>
+    names.some((name) => isSameName(readLines(heading).join(' '), name)),
+  );
+  return namedHeading ?? mainHeadings.at(-1);
+}
+
+/** Titles add slogans, headings add labels, and entity names omit brands; two that agree win. */
+function chooseName(title = '', heading = '', entityName = ''): string {
+  const contains = (outer: string, inner: string) =>
+    inner !== '' && toComparisonKey(outer).includes(toComparisonKey(inner));
+  if (contains(heading, title) && (contains(title, heading) || contains(title, entityName))) {
+    return title;
+  }
+  if (contains(entityName, heading)) return entityName;
+  return !entityName || isSameName(heading, entityName) ? heading || title : entityName;
+}
+
+function findProductEntities(page: SourcePage, title: string | undefined): Entity[] {
+  const entities = page.findEntities(PRODUCT_TYPE_PATTERN);
+  if (entities.length === 1 && !page.isDeclaredArticle) return entities;
+  return entities.filter((entity) => isSameName(getText(entity.name), title));
+}
+
+function readDeclaredPrice(page: SourcePage, products: Entity[]): string | undefined {
+  const offers = products.flatMap(listOffers);
+  // Some shops publish the offer without the product that it belongs to.
+  const pageOffers = page.findEntities(/^(Aggregate)?Offer$/);
+  if (pageOffers.length === 1 && !page.isDeclaredArticle) offers.push(...pageOffers);
+  return offers.map(readOfferPrice).find(Boolean) ?? readMetaPrice(page);
+}
+
 /** Returns the product that the page is about, as opposed to one that it lists or mentions. */
 export function readProduct(page: SourcePage, title: string | undefined): Product | undefined {
-  const allProducts = page.findEntities(PRODUCT_TYPE_PATTERN);
-  const namedProducts = allProducts.filter((entity) => isSameName(getText(entity.name), title));
-  const isOnlyProduct = allProducts.length === 1 && !page.isDeclaredArticle;
-  const products = isOnlyProduct ? allProducts : namedProducts;
+  const products = findProductEntities(page, title);
   const entityName = products.map((entity) => getText(entity.name)).find(Boolean);
+  const heading = findHeading(page, [title, entityName]);
+  const isDeclaredProduct =
+    page.openGraphType.includes('product') || (products.length > 0 && !page.isDeclaredArticle);
 
-  const heading = [...page.document.querySelectorAll('h1, h2')].find((element) =>
-    [title, entityName].some((name) => isSameName(readLines(element).join(' '), name)),
-  );
-  const isProductType = page.openGraphType.includes('product');
-  const looseOffers = page.findEntities(/^(Aggregate)?Offer$/);
-  const offers = products.flatMap(listOffers);
-  if (looseOffers.length === 1 && !page.isDeclaredArticle) offers.push(...looseOffers);
-  const mayShowPrice = isProductType || products.length > 0 || !page.isDeclaredArticle;
-  const price =
-    offers.map(readOfferPrice).find(Boolean) ??
-    readMetaPrice(page) ??
-    (heading && mayShowPrice ? findVisiblePrice(heading) : undefined);
-
-  const name = entityName ?? title;
-  const isProductPage = price || isProductType || (products.length > 0 && !page.isDeclaredArticle);
-  if (!name || !isProductPage) return undefined;
+  let price = readDeclaredPrice(page, products);
+  if (!price && heading && (isDeclaredProduct || !page.isDeclaredArticle)) {
+    price = findVisiblePrice(heading, { isDeclaredProduct });
+  }
+  const name = chooseName(title, heading && readLines(heading).join(' '), entityName);
+  if (!name || !(price || isDeclaredProduct)) return undefined;
   return {
     name,
     price,
@@ -85,5 +110,5 @@ export function readProduct(page: SourcePage, title: string | undefined): Produc
 
 export function renderProduct({ name, price, brand, descriptionLines }: Product): string {
   const facts = [name, price && `Price: ${price}`, brand && `Brand: ${brand}`].filter(Boolean);
-  return [facts.join('\n'), ...descriptionLines].join('\n\n');
+  return [facts.join('\n'), ...descriptionLines.filter((line) => line !== name)].join('\n\n');
 }

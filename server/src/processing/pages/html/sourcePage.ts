@@ -1,6 +1,6 @@
 import { parseHtml } from './parseHtml.js';
 import { hasType, readEntities, type Entity } from './structuredData.js';
-import { splitMarkupLines } from './textBlocks.js';
+import { splitMarkupLines } from './markup.js';
 
 const ARTICLE_TYPE_PATTERN = /(Article|Posting)$/;
 

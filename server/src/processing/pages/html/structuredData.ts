@@ -1,5 +1,6 @@
 import { jsonrepair } from 'jsonrepair';
-import { readLines, splitMarkupLines } from './textBlocks.js';
+import { splitMarkupLines } from './markup.js';
+import { readLines } from './textBlocks.js';
 
 /** A schema.org entity from JSON-LD or microdata. Any property may hold a value or an array. */
 export type Entity = Record<string, unknown>;

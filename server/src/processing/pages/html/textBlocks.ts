@@ -1,4 +1,4 @@
-import { parseHtml } from './parseHtml.js';
+import { collapseWhitespace, removeListMarker } from './strings.js';
 
 /** A paragraph, heading, list item or table row. */
 export interface TextBlock {
@@ -14,20 +14,8 @@ export interface TextBlock {
 const BLOCK_TAG_PATTERN =
   /^(p|div|section|article|main|header|footer|aside|nav|blockquote|figure|figcaption|address|center|details|summary|form|fieldset|legend|hr|[oud]l|li|d[dt]|table|caption|t[rdh]|pre|h[1-6])$/;
 const SKIPPED_TAG_PATTERN = /^(script|title|iframe|video|audio|object|canvas|button|rt|rp)$/;
-const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b\u2060\ufeff]|(?![\t\n\r])\p{Cc}/gu;
-const LIST_MARKER_PATTERN = /^(?:[-–•*·▢□]|\d{1,2}[.)])\s+/;
-
-export function collapseWhitespace(text: string): string {
-  return text.replace(INVISIBLE_CHARACTER_PATTERN, '').replace(/\s+/g, ' ').trim();
-}
-
-/** Keeps lower-case letters and digits only, for comparisons that ignore formatting. */
-export function toComparisonKey(text: string): string {
-  return text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]+/gu, '');
-}
+/** A shorter list item is one line, even when its amount and its name are separate blocks. */
+const MAX_INLINE_ITEM_LENGTH = 120;
 
 export function isElement(node: Node): node is Element {
   return node.nodeType === node.ELEMENT_NODE;
@@ -40,6 +28,8 @@ class BlockCollector {
   private type: TextBlock['type'] = 'paragraph';
   private pendingPrefix: string | undefined;
   private isInsideLink = false;
+  /** True inside a table row or a short list item, whose descendants share one line. */
+  private isInsideRow = false;
   /** The next number of each open list; null for a bulleted list. */
   private readonly listCounters: (number | null)[] = [];
 
@@ -62,8 +52,8 @@ class BlockCollector {
     }
     const lines = text.split('\n').map(collapseWhitespace).join('\n');
     for (const paragraph of lines.split(/\n{2,}/).map((part) => part.trim())) {
-      if (!paragraph) continue;
       const prefix = this.pendingPrefix;
+      if (!paragraph || `${paragraph.replace(/\.$/, '')}. ` === prefix) continue;
       this.pendingPrefix = undefined;
       this.blocks.push({ text: paragraph, type: prefix ? 'listItem' : type, prefix, linkDensity });
     }
@@ -79,13 +69,14 @@ class BlockCollector {
     if (SKIPPED_TAG_PATTERN.test(tagName)) return;
     if (tagName === 'br') {
       this.text += '\n';
-    } else if (this.type === 'tableRow' && BLOCK_TAG_PATTERN.test(tagName)) {
+    } else if (this.isInsideRow && BLOCK_TAG_PATTERN.test(tagName)) {
       const isNextCell = /^t[dh]$/.test(tagName) && this.text.trim() && element.textContent.trim();
       this.text += isNextCell ? ' | ' : ' ';
       this.visitChildren(element);
     } else if (BLOCK_TAG_PATTERN.test(tagName)) {
       this.visitBlock(element);
     } else {
+      if (startsNewWord(element)) this.text += ' ';
       const wasInsideLink = this.isInsideLink;
       this.isInsideLink ||= tagName === 'a' && element.hasAttribute('href');
       this.visitChildren(element);
@@ -104,8 +95,10 @@ class BlockCollector {
     if (tagName === 'li') this.pendingPrefix = this.takeListPrefix();
     if (tagName === 'pre') this.type = 'preformatted';
     if (/^h\d$/.test(tagName)) this.type = 'heading';
-    if (tagName === 'tr' && isDataRow(element)) this.type = 'tableRow';
+    this.isInsideRow = isRow(element);
+    if (this.isInsideRow && tagName === 'tr') this.type = 'tableRow';
     this.visitChildren(element);
+    this.isInsideRow = false;
     this.endBlock();
     this.type = parentType;
     if (tagName === 'li') this.pendingPrefix = undefined;
@@ -120,9 +113,25 @@ class BlockCollector {
   }
 }
 
-/** A row that holds paragraphs or lists belongs to a layout table. */
-function isDataRow(row: Element): boolean {
-  return !row.querySelector('table, ul, ol, pre, h1, h2, h3, p + p, br + br');
+/** A `<tr>` that holds paragraphs or lists belongs to a layout table and is not a row. */
+function isRow(element: Element): boolean {
+  if (element.localName === 'tr') {
+    return !element.querySelector('table, ul, ol, pre, h1, h2, h3, p + p, br + br');
+  }
+  return (
+    element.localName === 'li' &&
+    collapseWhitespace(element.textContent).length <= MAX_INLINE_ITEM_LENGTH &&
+    !element.querySelector('li, pre, h2, h3, h4')
+  );
+}
+
+/** Style sheets separate adjacent spans such as `<span>Make</span><span>Suzuki</span>`. */
+function startsNewWord(element: Element): boolean {
+  const { previousSibling } = element;
+  if (!/^(span|a|label|time)$/.test(element.localName)) return false;
+  if (!previousSibling || !isElement(previousSibling)) return false;
+  const boundary = previousSibling.textContent.slice(-1) + element.textContent.slice(0, 1);
+  return /[\p{Ll}:]\p{Lu}|\p{N}\p{L}|[\p{L}:]\p{N}/u.test(boundary);
 }
 
 export function readBlocks(root: Node): TextBlock[] {
@@ -136,22 +145,6 @@ export function readLines(root: Node): string[] {
   return readBlocks(root).flatMap(({ text }) => text.split('\n'));
 }
 
-/** Returns the lines of a metadata value, which may hold markup or twice-escaped entities. */
-export function splitMarkupLines(value: string): string[] {
-  let text = value;
-  for (let pass = 0; pass < 2 && /<\/?[a-z][^<>]*>|&#?\w+;/i.test(text); pass++) {
-    text = readLines(parseHtml(text.replaceAll('\n', '<br>')).body).join('\n');
-  }
-  return text
-    .split(/[\r\n]/)
-    .map(collapseWhitespace)
-    .filter(Boolean);
-}
-
-export function removeListMarker(text: string): string {
-  return text.replace(LIST_MARKER_PATTERN, '');
-}
-
 export function countCharacters(blocks: TextBlock[]): number {
   return blocks.reduce((sum, { text }) => sum + text.length, 0);
 }
@@ -160,9 +153,9 @@ export function countCharacters(blocks: TextBlock[]): number {
 export function renderBlocks(blocks: TextBlock[]): string {
   return blocks
     .map(({ text, type, prefix }, index) => {
-      const isRow = type === 'listItem' || type === 'tableRow';
-      const separator = isRow && blocks[index - 1]?.type === type ? '\n' : '\n\n';
-      const hasOwnNumber = /^\d{1,2}[.)]\s/.test(text);
+      const isListed = type === 'listItem' || type === 'tableRow';
+      const separator = isListed && blocks[index - 1]?.type === type ? '\n' : '\n\n';
+      const hasOwnNumber = /^\d{1,3}[.)]\s/.test(text);
       return separator + (prefix && !hasOwnNumber ? prefix + removeListMarker(text) : text);
     })
     .join('')

@@ -53,14 +53,11 @@ test('a poll that changes nothing causes no render', async () => {
   expect(useCountedLibrary).not.toHaveBeenCalled();
 });
 
-test('a finished item joins the list of its category', async () => {
-  const { result, finishItem } = await renderProcessingItem(() => [
-    useLibrary('recipe'),
-    useLibrary(),
-  ]);
+test('a finished item joins the category on screen', async () => {
+  const { result, finishItem } = await renderProcessingItem(() => useLibrary('recipe'));
   await finishItem({ status: 'ready', category: 'recipe' });
   await advanceTime(0);
-  expect(result.current[0].data).toHaveLength(1);
+  expect(result.current.data).toHaveLength(1);
 });
 
 test("a failed item's refund shows in the usage", async () => {

@@ -6,6 +6,7 @@ import type { Category, Item, ItemSummary } from '../services/api/types';
 import {
   findCachedItem,
   listItems,
+  listUniqueItems,
   removeItemFromLists,
   storeItem,
   updateItemInLists,
@@ -27,17 +28,22 @@ const EMPTY_DETAILS = {
 };
 
 export function useLibrary(category?: Category): ListResource<ItemSummary> {
-  const { api, queryClient, shareQueue } = useRuntime();
+  const { api, shareQueue } = useRuntime();
   const query = useInfiniteQuery(createLibraryQuery(api, category));
+  const { data: unfilteredData } = useInfiniteQuery(createLibraryQuery(api));
 
   // Until a category has loaded, and offline, its items come from the unfiltered list.
-  const data = query.data ?? queryClient.getQueryData(createLibraryQuery(api).queryKey);
+  const data = query.data ?? unfilteredData;
   const isConclusive = query.data !== undefined || isConnectionError(query.error);
   const items = useMemo(() => {
     const matches = listItems(data).filter((item) => !category || item.category === category);
     return data && (isConclusive || matches.length > 0) ? matches : undefined;
   }, [data, category, isConclusive]);
-  useItemPolling(items);
+
+  // An item has no final category before it is processed, so the filter must not stop its polling.
+  useItemPolling(
+    useMemo(() => listUniqueItems([unfilteredData, query.data]), [unfilteredData, query.data]),
+  );
 
   const resource = useListResource(query, items);
   function refresh(): void {

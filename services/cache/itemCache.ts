@@ -11,10 +11,13 @@ export function listItems(data: ItemPages | undefined): ItemSummary[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
 }
 
-/** Returns every item that some cached list holds, once each. */
+export function listUniqueItems(lists: (ItemPages | undefined)[]): ItemSummary[] {
+  return [...new Map(lists.flatMap(listItems).map((item) => [item.id, item])).values()];
+}
+
+/** Returns every item that some cached list holds. */
 export function listCachedItems(queryClient: QueryClient): ItemSummary[] {
-  const items = getItemLists(queryClient).flatMap(([, data]) => listItems(data));
-  return [...new Map(items.map((item) => [item.id, item])).values()];
+  return listUniqueItems(getItemLists(queryClient).map(([, data]) => data));
 }
 
 export function findCachedItem(queryClient: QueryClient, itemId: string): ItemSummary | undefined {

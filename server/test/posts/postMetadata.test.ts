@@ -15,7 +15,7 @@ it.each([
     '1.2M Likes, 40 Comments. TikTok video from Home Cook (@cook): “Lemon pasta”. original sound.',
     'Home Cook',
   ],
-  ['TikTok · Home Cook', '120 likes, 4 comments. “Lemon pasta”', 'Home Cook'],
+  ['Home Cook on TikTok', '120 likes, 4 comments. “Lemon pasta”', 'Home Cook'],
   ['Home Cook on TikTok', 'Lemon pasta', 'Home Cook'],
   ['Home Cook (@cook) on X', 'Lemon pasta', 'Home Cook'],
   ['Home Cook on X: "Lemon pasta" / X', '', 'Home Cook'],

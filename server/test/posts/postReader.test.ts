@@ -1,11 +1,18 @@
-import { afterAll, describe, expect, it, vi } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { parseLink } from '../../src/links/parseLink.js';
 import { MAX_VIDEO_SECONDS } from '../../src/processing/content.js';
+import { createHttpClient } from '../../src/processing/download/httpClient.js';
+import { createPageReader } from '../../src/processing/pages/pageReader.js';
 import { isYtDlpInstalled } from '../../src/processing/posts/postReader.js';
 import { ProcessingError } from '../../src/processing/processingError.js';
 import { startLoopbackServer } from '../support/loopbackServer.js';
 import { buildTikTokPage, buildXPost, buildXResponse } from './support/platformResponses.js';
-import { createContext, createTestReader, readText } from './support/testReader.js';
+import {
+  createContext,
+  createLoopbackPolicy,
+  createTestReader,
+  readText,
+} from './support/testReader.js';
 import {
   createYtDlpStandIn,
   PRIVATE_POST_ERROR,
@@ -180,6 +187,23 @@ describe('readPostMetadata', () => {
       caption: 'Pasta',
       coverPath: 'a',
     });
+  });
+
+  it('reads the Open Graph tags of a script-only page through the page reader', async () => {
+    const html = `<title>Instagram</title><div id="root"></div>
+      <meta property="og:site_name" content="Instagram">
+      <meta property="og:title" content="Home Cook on Instagram: &quot;Lemon pasta&quot;">
+      <meta property="og:description" content="9 likes, 1 comment - cook on May 1, 2026: &quot;Lemon pasta&quot;. ">`;
+    const server = await startLoopbackServer((_request, response) => {
+      response.setHeader('content-type', 'text/html').end(html);
+    });
+    const pageReader = createPageReader(createHttpClient(createLoopbackPolicy([server.origin])));
+    onTestFinished(() => Promise.all([pageReader.close(), server.close()]));
+
+    const content = await readMetadata((_url, context) =>
+      pageReader.readPage(server.origin, context),
+    );
+    expect(content).toEqual({ kind: 'post', author: 'Home Cook', caption: 'Lemon pasta' });
   });
 
   it('gives nothing when the page is refused', async () => {

@@ -14,7 +14,7 @@ const FRAMED_CAPTION_PATTERNS = [
 ].map((pattern) => new RegExp(pattern, 'is'));
 
 /** Titles that name only the author, on pages whose description is the plain caption. */
-const AUTHOR_TITLE_PATTERN = /^(?:(.+?)(?: \(@\w+\))? on (?:TikTok|X|Twitter)|TikTok · (.+))$/;
+const AUTHOR_TITLE_PATTERN = /^(.+?)(?: \(@\w+\))? on (?:TikTok|X|Twitter)$/;
 const FRAME_WITHOUT_CAPTION_PATTERN = /^[\d.,]+[KMB]? likes?\b|^TikTok (?:video|photo) from /i;
 
 /**
@@ -25,9 +25,7 @@ export function parsePostMetadata({
   title = '',
   description = '',
 }: Pick<LinkContent, 'title' | 'description'>): PostDetails | undefined {
-  const [, leadingName, trailingName] = AUTHOR_TITLE_PATTERN.exec(title) ?? [];
-  const titleAuthor = leadingName ?? trailingName;
-
+  const titleAuthor = AUTHOR_TITLE_PATTERN.exec(title)?.[1];
   const matches = [title, description].flatMap((text) => matchFramedCaption(text) ?? []);
   // Either text may be truncated.
   const [longestMatch] = matches.toSorted((a, b) => b.caption.length - a.caption.length);

@@ -36,7 +36,9 @@ export async function downloadVideo(
   await writeFile(join(directory, INFO_FILE_NAME), JSON.stringify({ ...entry, subtitles }));
   const { stdout, errorMessage } = await runYtDlp(
     [
-      ['--load-info-json', INFO_FILE_NAME, '--no-clean-info-json', '--use-extractors', 'end'],
+      ['--load-info-json', INFO_FILE_NAME, '--no-clean-info-json'],
+      // `end` is the empty allow-list: this pass reads no page.
+      ['--use-extractors', 'end'],
       ['--output', 'video.%(ext)s', '--output', 'subtitle:subtitles.%(ext)s'],
       ['--max-filesize', String(MAX_VIDEO_BYTES)],
       // Otherwise a failed subtitle download would skip the video.

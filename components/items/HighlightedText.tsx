@@ -1,7 +1,9 @@
 import { Fragment } from 'react';
+import { Text as NativeText } from 'react-native';
 
-import { Text } from '../ui/Text';
-import { fontFamilies } from '../ui/theme';
+import { fontFamilies, textColors } from '../ui/theme';
+
+const HIGHLIGHT_STYLE = { color: textColors.primary, fontFamily: fontFamilies.semibold };
 
 interface HighlightedTextProps {
   text: string;
@@ -9,16 +11,16 @@ interface HighlightedTextProps {
   highlights: { start: number; end: number }[];
 }
 
-/** Inline content for a `Text` parent. */
+/** Inline content for a `Text` parent, whose size the highlights inherit. */
 export function HighlightedText({ text, highlights }: HighlightedTextProps) {
   return (
     <>
       {highlights.map(({ start, end }, index) => (
         <Fragment key={start}>
           {text.slice(highlights[index - 1]?.end ?? 0, start)}
-          <Text className="bg-primary/30" style={{ fontFamily: fontFamilies.semibold }}>
+          <NativeText className="bg-primary/30" style={HIGHLIGHT_STYLE}>
             {text.slice(start, end)}
-          </Text>
+          </NativeText>
         </Fragment>
       ))}
       {text.slice(highlights.at(-1)?.end ?? 0)}

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ItemSummary } from '../../services/api/types';
@@ -13,7 +14,7 @@ const BACKDROP_BLUR_RADIUS = 30;
 
 interface ItemCoverProps {
   item: ItemSummary;
-  /** Shows the whole thumbnail on a blurred copy of itself, instead of cropping it. */
+  /** For a wide frame: shows a portrait thumbnail whole, on a blurred copy of itself. */
   isLarge?: boolean;
 }
 
@@ -21,6 +22,7 @@ interface ItemCoverProps {
 export function ItemCover({ item, isLarge = false }: ItemCoverProps) {
   const { hue, icon } =
     item.status === 'ready' ? CATEGORY_STYLES[item.category] : SOURCE_STYLES[item.source];
+  const [isPortrait, setIsPortrait] = useState(false);
   const iconSize = isLarge ? 56 : 32;
   const isProcessing = isInProgress(item);
   const imageProps = {
@@ -33,11 +35,14 @@ export function ItemCover({ item, isLarge = false }: ItemCoverProps) {
   return (
     <View aria-hidden className="absolute inset-0">
       <GeneratedCover hue={hue} icon={isProcessing ? undefined : icon} iconSize={iconSize} />
-      {item.thumbnail_url && isLarge && <Image {...imageProps} blurRadius={BACKDROP_BLUR_RADIUS} />}
+      {item.thumbnail_url && isPortrait && (
+        <Image {...imageProps} blurRadius={BACKDROP_BLUR_RADIUS} />
+      )}
       {item.thumbnail_url && (
         <Image
           {...imageProps}
-          contentFit={isLarge ? 'contain' : 'cover'}
+          contentFit={isPortrait ? 'contain' : 'cover'}
+          onLoad={({ source }) => setIsPortrait(isLarge && source.height > source.width)}
           transition={FADE_DURATION_MS}
         />
       )}

@@ -8,11 +8,11 @@ import { formatSource, SOURCE_STYLES } from './sources';
 
 interface ItemMetadataProps {
   item: ItemSummary;
-  dateText: string;
+  detail: string;
 }
 
-/** The source and the date on one line. A long hostname is truncated before the date is. */
-export function ItemMetadata({ item, dateText }: ItemMetadataProps) {
+/** The source and `detail` on one line. A long source is truncated; `detail` never is. */
+export function ItemMetadata({ item, detail }: ItemMetadataProps) {
   return (
     <View className="flex-row items-center gap-1">
       <Icon name={SOURCE_STYLES[item.source].icon} size={13} color={textColors.tertiary} />
@@ -20,7 +20,7 @@ export function ItemMetadata({ item, dateText }: ItemMetadataProps) {
         {formatSource(item)}
       </Text>
       <Text variant="caption" tone="tertiary" className="shrink-0">
-        · {dateText}
+        · {detail}
       </Text>
     </View>
   );

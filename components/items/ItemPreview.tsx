@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ItemSummary } from '../../services/api/types';
@@ -30,12 +31,14 @@ export function describeItem(item: ItemSummary): string {
 
 interface ItemPreviewProps {
   item: ItemSummary;
+  /** Replaces the plain title. */
+  title?: ReactNode;
   /** A line below the source and date. */
   note?: string;
 }
 
 /** The content of an item's card: cover, title, source, date and badge. */
-export function ItemPreview({ item, note }: ItemPreviewProps) {
+export function ItemPreview({ item, title = item.title, note }: ItemPreviewProps) {
   return (
     <View className="min-h-28 flex-row">
       <View className="w-[30%] max-w-32">
@@ -49,9 +52,9 @@ export function ItemPreview({ item, note }: ItemPreviewProps) {
       <View className="flex-1 justify-between gap-2 p-3">
         <View className="gap-1">
           <Text variant="subheading" numberOfLines={2}>
-            {item.title}
+            {title}
           </Text>
-          <ItemMetadata item={item} dateText={formatRelativeDate(item.created_at)} />
+          <ItemMetadata item={item} detail={formatRelativeDate(item.created_at)} />
           {note && (
             <Text variant="caption" tone="accent" numberOfLines={1}>
               {note}

@@ -13,8 +13,10 @@ import { useOpenItem } from './useOpenItem';
 
 type Snippet = NonNullable<SearchResult['snippet']>;
 
-const SNIPPET_ORIGINS: Record<Snippet['field'], { label: string; icon: IconName }> = {
-  title: { label: 'Title', icon: 'text-outline' },
+const SNIPPET_ORIGINS: Record<
+  Exclude<Snippet['field'], 'title'>,
+  { label: string; icon: IconName }
+> = {
   summary: { label: 'Summary', icon: 'sparkles-outline' },
   transcript: { label: 'Said in video', icon: TEXT_SECTIONS.transcript.icon },
   screen_text: { label: 'On screen', icon: TEXT_SECTIONS.screen_text.icon },
@@ -36,13 +38,18 @@ export const SearchResultCard = memo(function SearchResultCard({ result }: Searc
       accessibilityHint={snippet?.text}
       onPress={() => openItem(item.id)}
     >
-      <ItemPreview item={item} />
+      <ItemPreview
+        item={item}
+        title={snippet?.field === 'title' ? <HighlightedText {...snippet} /> : undefined}
+      />
       {snippet && <SnippetView snippet={snippet} />}
     </PressableCard>
   );
 });
 
 function SnippetView({ snippet }: { snippet: Snippet }) {
+  // A match in the title is highlighted in the title itself.
+  if (snippet.field === 'title') return null;
   const origin = SNIPPET_ORIGINS[snippet.field];
 
   return (
@@ -56,7 +63,7 @@ function SnippetView({ snippet }: { snippet: Snippet }) {
           </Text>
         </View>
         <Text tone="secondary">
-          <HighlightedText text={snippet.text} highlights={snippet.highlights} />
+          <HighlightedText {...snippet} />
         </Text>
       </View>
     </>

@@ -1,4 +1,5 @@
 import type { Item } from '../../services/api/types';
+import type { TextSectionField } from './textSections';
 
 export const FAILURE_MESSAGES: Record<NonNullable<Item['error']>, string> = {
   blocked_address: 'This link points to a private network, which Tuckaway can’t reach.',
@@ -15,7 +16,7 @@ export const FAILURE_MESSAGES: Record<NonNullable<Item['error']>, string> = {
 };
 
 export const PROCESSING_NOTICES: Record<
-  NonNullable<Item['processing_notice']>,
+  Exclude<Item['processing_notice'], 'low_accuracy_transcript' | null>,
   { title: string; message: string }
 > = {
   video_unavailable: {
@@ -30,8 +31,15 @@ export const PROCESSING_NOTICES: Record<
     title: 'Saved from the link preview',
     message: 'The full text couldn’t be read. Open the original for the rest.',
   },
-  low_accuracy_transcript: {
-    title: 'The transcript may have mistakes',
-    message: 'Check amounts and names against the original.',
-  },
 };
+
+/** Returns a warning about the accuracy of one of the item's texts, if there is reason for one. */
+export function getTextCaveat(item: Item, field: TextSectionField): string | null {
+  if (field === 'transcript' && item.processing_notice === 'low_accuracy_transcript') {
+    return 'The transcript may have mistakes. Check amounts and names against the original.';
+  }
+  if (field === 'screen_text' && item.screen_text?.includes('[?]')) {
+    return '[?] marks a character that couldn’t be read. Check the original.';
+  }
+  return null;
+}

@@ -29,7 +29,7 @@ export function SourceCard({ item, citationNumber }: SourceCardProps) {
         <Text variant="label" numberOfLines={2}>
           {item.title}
         </Text>
-        <ItemMetadata item={item} dateText={formatRelativeDate(item.created_at)} />
+        <ItemMetadata item={item} detail={formatRelativeDate(item.created_at)} />
       </View>
       <Text variant="citation" tone="accent">
         [{citationNumber}]

@@ -60,7 +60,7 @@ export function ReaderScreen({ navigation, route }: StackScreenProps<'Reader'>) 
               <Text role="heading" variant="title">
                 {item.title}
               </Text>
-              <ItemMetadata item={item} dateText={`${minuteCount} min read`} />
+              <ItemMetadata item={item} detail={`${minuteCount} min read`} />
             </View>
           )
         }

@@ -38,7 +38,6 @@ export function List<Row>({ source, header, headerAccessoryHeight, ...props }: L
       contentContainerStyle={{ ...padding, paddingTop: padding.paddingTop - ROW_GAP }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={

@@ -19,7 +19,7 @@ export function TextBlockView({
 }: TextBlockViewProps) {
   if (block.type === 'list') {
     return (
-      <View role="list" className="gap-2.5">
+      <View role="list" className={block.entries[0]?.number ? 'gap-3 py-1' : 'gap-1.5'}>
         {block.entries.map((entry, index) => (
           <View key={index} role="listitem" className="flex-row items-start gap-3">
             <ListMarker number={entry.number} />

@@ -28,6 +28,29 @@ test('reads a recipe as two headings with a list each', () => {
   expect(blocks.map((block) => block.type)).toEqual(['heading', 'list', 'heading', 'list']);
 });
 
+test('lists unmarked lines under Ingredients as bullets, up to the next heading', () => {
+  expect(parseTextBlocks('Ingredients\n2 lemons\nSalt\nMethod\n1. Boil')).toEqual([
+    { type: 'heading', text: 'Ingredients' },
+    {
+      type: 'list',
+      entries: [
+        { number: null, text: '2 lemons' },
+        { number: null, text: 'Salt' },
+      ],
+    },
+    { type: 'heading', text: 'Method' },
+    { type: 'list', entries: [{ number: '1', text: 'Boil' }] },
+  ]);
+});
+
+test('does not read a quantity before a list as a heading', () => {
+  expect(parseTextBlocks('50 g parmesan\n1. Boil')[0]?.type).toBe('paragraph');
+});
+
+test('starts a new list where steps follow bullets', () => {
+  expect(parseTextBlocks('- 2 lemons\n1. Boil')).toHaveLength(2);
+});
+
 test('does not read a short sentence before a list as a heading', () => {
   expect(parseTextBlocks('This is easy.\n- Boil')[0]?.type).toBe('paragraph');
 });

@@ -35,7 +35,7 @@ export function ItemOverview({ item, isEditable }: ItemOverviewProps) {
         <Text selectable role="heading" variant="title">
           {item.title}
         </Text>
-        <ItemMetadata item={item} dateText={`Saved ${formatDate(item.created_at)}`} />
+        <ItemMetadata item={item} detail={`Saved ${formatDate(item.created_at)}`} />
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Button

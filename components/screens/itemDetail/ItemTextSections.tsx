@@ -20,7 +20,7 @@ export function ItemTextSections({ item, resource }: ItemTextSectionsProps) {
   if (!resource.isPartial) {
     return TEXT_SECTION_FIELDS.map((field) => {
       const text = item[field];
-      return text ? <TextSection key={field} itemId={item.id} field={field} text={text} /> : null;
+      return text ? <TextSection key={field} item={item} field={field} text={text} /> : null;
     });
   }
 

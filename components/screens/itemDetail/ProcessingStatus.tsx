@@ -47,7 +47,7 @@ export function ProcessingStatus({ item, isEditable }: ProcessingStatusProps) {
     );
   }
 
-  return item.processing_notice ? (
-    <Notice tone="info" {...PROCESSING_NOTICES[item.processing_notice]} />
-  ) : null;
+  // The notice about the transcript is shown in the transcript's section.
+  if (!item.processing_notice || item.processing_notice === 'low_accuracy_transcript') return null;
+  return <Notice tone="info" {...PROCESSING_NOTICES[item.processing_notice]} />;
 }

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
+import type { Item } from '../../../services/api/types';
+import { getTextCaveat } from '../../items/processingMessages';
 import { TEXT_SECTIONS, type TextSectionField } from '../../items/textSections';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -12,11 +14,11 @@ import { IconCircle } from '../../ui/IconCircle';
 import { parseTextBlocks } from '../../ui/parseTextBlocks';
 import { Text } from '../../ui/Text';
 import { TextBlockView } from '../../ui/TextBlockView';
+import { textColors } from '../../ui/theme';
 
 /** Holds a typical recipe. A longer text shows an excerpt and continues in the reader. */
 const MAX_INLINE_LENGTH = 3000;
 const MAX_EXCERPT_LENGTH = 1500;
-const UNREADABLE_CHARACTER_MARK = '[?]';
 
 /** Returns the start of `text`, up to a line break if there is one in the second half. */
 function extractExcerpt(text: string): string {
@@ -28,15 +30,16 @@ function extractExcerpt(text: string): string {
 }
 
 interface TextSectionProps {
-  itemId: string;
+  item: Item;
   field: TextSectionField;
   text: string;
 }
 
-export function TextSection({ itemId, field, text }: TextSectionProps) {
+export function TextSection({ item, field, text }: TextSectionProps) {
   const navigation = useNavigation();
   const [isExpanded, setIsExpanded] = useState(true);
   const { title, icon, hue } = TEXT_SECTIONS[field];
+  const caveat = getTextCaveat(item, field);
   const isExcerpt = text.length > MAX_INLINE_LENGTH;
   const blocks = useMemo(
     () => parseTextBlocks(isExcerpt ? extractExcerpt(text) : text),
@@ -71,11 +74,13 @@ export function TextSection({ itemId, field, text }: TextSectionProps) {
           {blocks.map((block, index) => (
             <TextBlockView key={index} block={block} />
           ))}
-          {field === 'screen_text' && text.includes(UNREADABLE_CHARACTER_MARK) && (
-            <Text variant="caption" tone="tertiary">
-              {UNREADABLE_CHARACTER_MARK} marks a character that couldn’t be read. Check the
-              original.
-            </Text>
+          {caveat && (
+            <View className="flex-row gap-1.5">
+              <Icon name="information-circle-outline" size={17} color={textColors.tertiary} />
+              <Text variant="caption" tone="tertiary" className="flex-1">
+                {caveat}
+              </Text>
+            </View>
           )}
           {isExcerpt && (
             <Button
@@ -83,7 +88,7 @@ export function TextSection({ itemId, field, text }: TextSectionProps) {
               label="Continue reading"
               icon="book-outline"
               variant="secondary"
-              onPress={() => navigation.navigate('Reader', { itemId, field })}
+              onPress={() => navigation.navigate('Reader', { itemId: item.id, field })}
             />
           )}
         </View>

@@ -60,6 +60,8 @@ export function SearchResultList({ search, category, onClearCategory }: SearchRe
 
   return (
     <List
+      // Different results start at the top again.
+      key={search.data?.map((result) => result.item.id).join()}
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.item.id)}

@@ -1,0 +1,39 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import type { ApiInterceptor } from '../support/apiInterceptor';
+import type { App } from '../support/app';
+
+export interface ScreenContext {
+  app: App;
+  api: ApiInterceptor;
+}
+
+/** Takes the app to a state, and returns an element whose presence proves that state. */
+export type OpenScreen = (context: ScreenContext) => Promise<Locator>;
+
+/** Screen states by name, which is also the name of the screenshot. */
+export type Screens = Record<string, OpenScreen>;
+
+export function getSkeleton(app: App): Locator {
+  return app.page.getByRole('progressbar', { name: 'Loading' });
+}
+
+/** Returns a screenshot once the images have loaded and two frames in a row are equal. */
+async function captureStableFrame(page: Page): Promise<Buffer> {
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  let frame: Buffer = Buffer.alloc(0);
+  await expect(async () => {
+    const previousFrame = frame;
+    frame = await page.screenshot({ animations: 'disabled' });
+    expect(frame.equals(previousFrame), 'The screen has stopped changing').toBe(true);
+  }).toPass({ timeout: 30_000, intervals: [100] });
+  return frame;
+}
+
+/** Opens a screen, waits until it has settled, and returns its screenshot. */
+export async function showScreen(open: OpenScreen, context: ScreenContext): Promise<Buffer> {
+  const element = await open(context);
+  await expect(element).toBeVisible();
+  await element.scrollIntoViewIfNeeded();
+  return captureStableFrame(context.app.page);
+}

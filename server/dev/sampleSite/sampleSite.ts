@@ -15,17 +15,26 @@ export interface SampleSite {
   close(): Promise<void>;
 }
 
+/** The covers are drawn as SVG, and served as JPEG like the og:image of a real site. */
+async function renderCovers(): Promise<{ name: string; jpeg: Buffer }[]> {
+  const fileNames = await readdir(COVER_DIRECTORY);
+  return Promise.all(
+    fileNames.map(async (fileName) => ({
+      name: path.parse(fileName).name,
+      jpeg: await sharp(path.join(COVER_DIRECTORY, fileName))
+        .jpeg({ quality: COVER_JPEG_QUALITY })
+        .toBuffer(),
+    })),
+  );
+}
+
 /** Serves the sample pages, videos and covers on loopback. A `port` of 0 selects a free port. */
 export async function startSampleSite(port: number): Promise<SampleSite> {
   const app = express();
   app.use(express.static(PUBLIC_DIRECTORY, { extensions: ['html'] }));
 
-  // The covers are drawn as SVG, and served as JPEG like the og:image of a real site.
-  for (const fileName of await readdir(COVER_DIRECTORY)) {
-    app.get(`/covers/${path.parse(fileName).name}.jpg`, async (_request, response) => {
-      const cover = sharp(path.join(COVER_DIRECTORY, fileName));
-      response.type('jpg').send(await cover.jpeg({ quality: COVER_JPEG_QUALITY }).toBuffer());
-    });
+  for (const { name, jpeg } of await renderCovers()) {
+    app.get(`/covers/${name}.jpg`, (_request, response) => void response.type('jpg').send(jpeg));
   }
 
   const server = createServer(app).listen(port, HOST);

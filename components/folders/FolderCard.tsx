@@ -31,16 +31,16 @@ export function FolderCard({ folder }: FolderCardProps) {
           <Text variant="badge">Shared</Text>
         </View>
       )}
-      <View className="grow justify-between gap-1 p-3">
+      <View className="-mt-[15px] items-end px-2">
+        <MemberAvatars members={folder.members} size={30} />
+      </View>
+      <View className="gap-0.5 px-3 pb-3">
         <Text variant="subheading" numberOfLines={2}>
           {folder.name}
         </Text>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-1">
-          <Text variant="caption" tone="tertiary">
-            {formatCount(folder.item_count, 'save')}
-          </Text>
-          <MemberAvatars members={folder.members} size={30} />
-        </View>
+        <Text variant="caption" tone="tertiary">
+          {formatCount(folder.item_count, 'save')}
+        </Text>
       </View>
     </PressableCard>
   );

@@ -47,8 +47,9 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               aria-selected={isActive}
               onPress={selectTab}
               className={clsx(
-                'h-touch flex-row items-center justify-center gap-1.5 rounded-full active:opacity-70',
-                isActive ? 'shrink bg-highlight px-3' : isNarrow ? 'w-touch' : 'w-12',
+                'h-touch min-w-touch flex-row items-center justify-center gap-1.5 rounded-full active:opacity-70',
+                isNarrow ? 'px-2' : 'px-3.5',
+                isActive && 'shrink bg-highlight',
               )}
             >
               {descriptors[route.key]?.options.tabBarIcon?.({ focused: isActive, color, size: 22 })}

@@ -19,7 +19,7 @@ import { Skeleton } from '../ui/Skeleton';
 import { StaleDataNotice } from '../ui/StaleDataNotice';
 
 const renderFolder: ListRenderItem<Folder> = ({ item: folder, index }) => (
-  <View className={index % 2 === 0 ? 'grow flex-row pr-1.5' : 'grow flex-row pl-1.5'}>
+  <View className={index % 2 === 0 ? 'grow flex-row pb-3 pr-1.5' : 'grow flex-row pb-3 pl-1.5'}>
     <FolderCard folder={folder} />
   </View>
 );
@@ -47,6 +47,7 @@ export function FoldersScreen({ navigation }: TabScreenProps<'Folders'>) {
         source={folders}
         data={folders.data}
         numColumns={2}
+        ItemSeparatorComponent={null}
         renderItem={renderFolder}
         keyExtractor={(folder) => folder.id}
         header={

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, ScrollView } from 'react-native';
 import { create } from 'zustand';
 
 import { Dialog, DialogActions } from './Dialog';
@@ -37,7 +37,9 @@ export function ConfirmationHost() {
 
   return (
     <Dialog title={confirmation.title} onClose={closeConfirmation}>
-      <Text tone="secondary">{confirmation.message}</Text>
+      <ScrollView bounces={false}>
+        <Text tone="secondary">{confirmation.message}</Text>
+      </ScrollView>
       <DialogActions
         isDestructive
         confirmLabel={confirmation.confirmLabel}

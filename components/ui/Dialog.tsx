@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Dialog as PaperDialog } from 'react-native-paper';
 
 import { Button } from './Button';
@@ -27,16 +27,10 @@ export function Dialog({ title, onClose, children, isDismissable = true }: Dialo
         style={styles.dialog}
       >
         <View role="dialog" aria-modal aria-label={title} style={styles.body}>
-          <ScrollView
-            bounces={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            {children}
-          </ScrollView>
+          <Text role="heading" variant="heading" numberOfLines={4}>
+            {title}
+          </Text>
+          {children}
         </View>
       </PaperDialog>
     </Overlay>
@@ -82,6 +76,5 @@ const styles = StyleSheet.create({
     borderColor: colors.highlight,
     backgroundColor: colors.surface,
   },
-  body: { flexShrink: 1 },
-  content: { gap: 12, paddingHorizontal: 20, paddingBottom: 20 },
+  body: { flexShrink: 1, gap: 12, paddingHorizontal: 20, paddingBottom: 20 },
 });

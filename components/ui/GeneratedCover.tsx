@@ -19,8 +19,8 @@ export function GeneratedCover({ hue, icon, iconSize = 32 }: GeneratedCoverProps
       end={{ x: 1, y: 1 }}
       style={[StyleSheet.absoluteFill, styles.cover]}
     >
-      <View className="absolute -right-1/4 -top-1/4 aspect-square w-3/4 rounded-full bg-white/10" />
-      <View className="absolute -bottom-1/3 -left-1/4 aspect-square w-3/4 rounded-full bg-white/5" />
+      <View className="absolute -right-6 -top-1/4 aspect-square h-3/4 rounded-full bg-white/10" />
+      <View className="absolute -bottom-1/3 -left-6 aspect-square h-3/4 rounded-full bg-white/5" />
       {icon && <Icon name={icon} size={iconSize} color={hue.light} />}
     </LinearGradient>
   );

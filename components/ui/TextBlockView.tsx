@@ -1,9 +1,13 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ListEntry, TextBlock } from './parseTextBlocks';
 import { Text } from './Text';
 import type { TextTone } from './theme';
+
+/** The first letter is in the Unicode blocks from Hebrew to Arabic Extended-A. */
+const RIGHT_TO_LEFT_PATTERN = /^\P{Letter}*[\u0590-\u08ff]/u;
 
 interface TextBlockViewProps {
   block: TextBlock;
@@ -17,13 +21,26 @@ export function TextBlockView({
   tone = 'secondary',
   renderText = (text) => text,
 }: TextBlockViewProps) {
+  const firstText = block.type === 'list' ? (block.entries[0]?.text ?? '') : block.text;
+  const isRightToLeft = RIGHT_TO_LEFT_PATTERN.test(firstText);
+  const alignmentClass = isRightToLeft ? 'text-right' : 'text-left';
+
   if (block.type === 'list') {
     return (
       <View role="list" className={block.entries[0]?.number ? 'gap-3 py-1' : 'gap-1.5'}>
         {block.entries.map((entry, index) => (
-          <View key={index} role="listitem" className="flex-row items-start gap-3">
+          <View
+            key={index}
+            role="listitem"
+            className={clsx('items-start gap-3', isRightToLeft ? 'flex-row-reverse' : 'flex-row')}
+          >
             <ListMarker number={entry.number} />
-            <Text selectable variant="reading" tone={tone} className="flex-1">
+            <Text
+              selectable
+              variant="reading"
+              tone={tone}
+              className={clsx('flex-1', alignmentClass)}
+            >
               {renderText(entry.text)}
             </Text>
           </View>
@@ -34,14 +51,14 @@ export function TextBlockView({
 
   if (block.type === 'heading') {
     return (
-      <Text selectable role="heading" variant="subheading" className="pt-1">
+      <Text selectable role="heading" variant="subheading" className={clsx('pt-1', alignmentClass)}>
         {renderText(block.text)}
       </Text>
     );
   }
 
   return (
-    <Text selectable variant="reading" tone={tone}>
+    <Text selectable variant="reading" tone={tone} className={alignmentClass}>
       {renderText(block.text)}
     </Text>
   );
@@ -49,7 +66,7 @@ export function TextBlockView({
 
 function ListMarker({ number }: Pick<ListEntry, 'number'>) {
   if (number === null) {
-    return <View className="ml-2.5 mr-2 mt-2.5 h-1.5 w-1.5 rounded-full bg-primary" />;
+    return <View className="mx-[9px] mt-2.5 h-1.5 w-1.5 rounded-full bg-primary" />;
   }
 
   return (

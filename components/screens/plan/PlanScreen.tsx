@@ -32,7 +32,7 @@ const BENEFITS: Feature[] = [
     icon: 'shield-checkmark',
     hue: hues.orange,
     title: 'Yours to keep',
-    description: 'Your saves stay, even if you cancel.',
+    description: 'Saves stay if you cancel.',
   },
 ];
 

@@ -21,10 +21,10 @@ export function GoogleButton({ isLoading, onPress }: GoogleButtonProps) {
       aria-busy={isLoading}
       disabled={isLoading}
       onPress={onPress}
-      className="min-h-14 flex-row items-center justify-center gap-3 rounded-pill bg-white px-4 active:opacity-80"
+      className="min-h-14 flex-row items-center justify-center gap-3 rounded-pill bg-white px-4 py-2 active:opacity-80"
     >
       {isLoading ? <LoaderRing label="Signing in" size={22} /> : <GoogleMark />}
-      <Text variant="subheading" tone="inverse" className="shrink">
+      <Text variant="subheading" tone="inverse" className="shrink text-center">
         {LABEL}
       </Text>
     </Pressable>

@@ -14,20 +14,21 @@ import { Text } from '../../ui/Text';
 import { hues } from '../../ui/theme';
 import { GoogleButton } from './GoogleButton';
 
-const LOGO_TO_WINDOW_HEIGHT_RATIO = 0.17;
+/** Below this window height, the benefits fit only beneath a small logo. */
+const SHORT_WINDOW_HEIGHT = 700;
 
 const BENEFITS: Feature[] = [
   {
     icon: 'share-outline',
     hue: hues.sky,
     title: 'Save from any app',
-    description: 'Instagram, TikTok, X or any web page.',
+    description: 'Instagram, TikTok, X, the web.',
   },
   {
     icon: 'document-text-outline',
     hue: hues.pink,
     title: 'Videos, written down',
-    description: 'Every word said and every step shown.',
+    description: 'Every word and every step.',
   },
   {
     icon: 'sparkles-outline',
@@ -46,11 +47,11 @@ export function SignInScreen() {
     <Screen>
       <View
         className="flex-1"
-        style={{ paddingTop: insets.top, paddingBottom: insets.bottom + 20 }}
+        style={{ paddingTop: insets.top, paddingBottom: insets.bottom + 16 }}
       >
-        <ScrollView contentContainerClassName="grow justify-evenly gap-5 px-6 py-4">
+        <ScrollView contentContainerClassName="grow justify-evenly gap-4 px-6 py-2">
           <View className="items-center gap-1">
-            <Logo size={height * LOGO_TO_WINDOW_HEIGHT_RATIO} />
+            <Logo size={height < SHORT_WINDOW_HEIGHT ? 72 : 148} />
             <Text role="heading" variant="display">
               Tuckaway
             </Text>
@@ -62,7 +63,7 @@ export function SignInScreen() {
             <FeatureList features={BENEFITS} />
           </Card>
         </ScrollView>
-        <View className="gap-4 px-6 pt-3">
+        <View className="gap-3 px-6 pt-2">
           {signIn.isError ? (
             <Notice tone="danger" title="Sign-in failed, try again" />
           ) : (

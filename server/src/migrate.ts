@@ -6,4 +6,5 @@ import { runProcess } from './runProcess.js';
 await runProcess(async () => {
   const config = parseConfig(databaseConfigSchema, readEnvironment());
   await migrateDatabase(config.DATABASE_URL, createLogger(config.LOG_LEVEL));
+  return undefined;
 });

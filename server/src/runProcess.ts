@@ -14,8 +14,8 @@ function describeStartupFailure(error: unknown): string | undefined {
   return `Cannot connect to PostgreSQL at DATABASE_URL. ${String(cause)}`;
 }
 
-/** Starts an entry point's service, and stops it on SIGINT or SIGTERM. */
-export async function runProcess(start: () => Promise<Service | void>): Promise<void> {
+/** Starts an entry point's service, and stops it on SIGINT or SIGTERM. A one-off task has none. */
+export async function runProcess(start: () => Promise<Service | undefined>): Promise<void> {
   const service = await start().catch((error: unknown) => {
     const message = describeStartupFailure(error);
     if (!message) throw error;

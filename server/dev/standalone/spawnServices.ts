@@ -21,11 +21,11 @@ async function spawnService(
     detached: true,
   });
   const exited = once(child, 'exit');
-  const [message]: unknown[] = await Promise.race([once(child, 'message'), exited]);
+  const eventArguments: unknown[] = await Promise.race([once(child, 'message'), exited]);
   if (!child.pid || child.exitCode !== null) throw new Error(`${moduleName} did not start`);
   return {
     pid: child.pid,
-    message,
+    message: eventArguments[0],
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
       await exited;

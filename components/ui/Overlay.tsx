@@ -27,9 +27,7 @@ export function Overlay({ children }: OverlayProps) {
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <View aria-hidden={isCovered} className="flex-1">
-          {children}
-        </View>
+        <Layer isCovered={isCovered}>{children}</Layer>
       </KeyboardAvoidingView>
     </Portal>
   );
@@ -41,9 +39,20 @@ export function OverlayHost({ children }: OverlayProps) {
 
   return (
     <Portal.Host>
-      <View aria-hidden={hasOverlay} className="flex-1">
-        {children}
-      </View>
+      <Layer isCovered={hasOverlay}>{children}</Layer>
     </Portal.Host>
+  );
+}
+
+interface LayerProps extends OverlayProps {
+  isCovered: boolean;
+}
+
+/** Not collapsable, because toggling `aria-hidden` on a flattened view reparents its native children. */
+function Layer({ isCovered, children }: LayerProps) {
+  return (
+    <View collapsable={false} aria-hidden={isCovered} className="flex-1">
+      {children}
+    </View>
   );
 }

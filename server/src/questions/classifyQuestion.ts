@@ -26,7 +26,7 @@ const KIND_PATTERNS: [QuestionKind, RegExp][] = [
   [
     'saves',
     new RegExp(
-      String.raw`^(?:which|what|how many) (?:\w+ ){0,3}(?:\w+[^s\W]s )(?:\w+ ){0,3}${OWNERSHIP}\b(?! to\b)`,
+      String.raw`^(?:which|what|how many) (?!was |is |s )(?:\w+ ){0,3}\w+s (?:\w+ ){0,3}${OWNERSHIP}\b(?! to\b)`,
     ),
   ],
   [
@@ -35,7 +35,7 @@ const KIND_PATTERNS: [QuestionKind, RegExp][] = [
   ],
   [
     'saves',
-    /^(?:list|any|all|everything)\b|^(?:show|give|find)(?: me)? (?:all|every\w*|(?:my|some) (?:\w+ ){0,2}\w+s\b)/,
+    /^(?:list|all|everything)\b|^any(?: \w+){1,5}$|^(?:show|give|find)(?: me)? (?:all|every\w*|(?:my|some) (?:\w+ ){0,2}\w+s\b)/,
   ],
   [
     'saves',

@@ -1,120 +1,141 @@
-import { parseLists, type Lists } from '../search/language/lists.js';
-import { extractSentences } from '../search/language/prose.js';
+import { parseLists } from '../search/language/lists.js';
 import { countWords, limitWords, toSentence } from '../search/language/sentences.js';
 import { collectLexemes } from '../search/language/tokenize.js';
 import { IMPORTANCE, matchesTerm, type QueryTerm } from '../search/parseQuery.js';
-import type { ItemWithText } from '../search/searchQueries.js';
 import type { QuestionKind } from './classifyQuestion.js';
 import { selectSentences, type SentenceRequest } from './selectSentences.js';
+import type { SupportedSource } from './selectSources.js';
+import type { Source } from './sources.js';
 
 const MAX_LIST_LENGTH = 30;
 const MAX_TITLE_WORD_COUNT = 16;
+/** Below this support, the answer does not claim that the item is the one in question. */
+const CERTAIN_SUPPORT = 0.75;
 
 const SOURCE_NAMES = { instagram: 'Instagram', tiktok: 'TikTok', x: 'X' };
 
 export interface PassageRequest extends SentenceRequest {
   kind: QuestionKind;
+  isFirst: boolean;
 }
 
-export function formatTitle({ title }: ItemWithText): string {
+export function formatTitle({ title }: { title: string }): string {
   return limitWords(title, MAX_TITLE_WORD_COUNT);
 }
 
-function findUnmatchedTerms(terms: QueryTerm[], text: string): QueryTerm[] {
-  const lexemes = collectLexemes(text);
+/** Returns the specific terms that the item's sentences have and `lexemes` lacks. */
+function findDetailTerms(
+  { sentences }: Source,
+  terms: QueryTerm[],
+  lexemes: ReadonlySet<string>,
+): QueryTerm[] {
   return terms.filter(
-    (term) => term.importance > IMPORTANCE.generic && !term.category && !matchesTerm(term, lexemes),
+    (term) =>
+      term.importance > IMPORTANCE.generic &&
+      !term.category &&
+      !matchesTerm(term, lexemes) &&
+      sentences.some((sentence) => matchesTerm(term, sentence.lexemes)),
   );
+}
+
+/** Turns "Title: a recipe…" into "It's a recipe…", since the answer has just named the title. */
+function removeLeadingTitle(summary: string, title: string): string {
+  if (!summary.toLowerCase().startsWith(title.toLowerCase())) return summary;
+  const rest = summary.slice(title.length);
+  if (/^: (?:a |listed )/.test(rest)) return `It's ${rest.slice(2)}`;
+  return /^[.!?]?$|^[.!?] /.test(rest) ? rest.slice(2) : summary;
 }
 
 /** Names the save and says what it is, then quotes the part that the question recalls. */
-function writeOverview(item: ItemWithText, { terms }: PassageRequest): string {
+function writeOverview(source: SupportedSource, { terms, isFirst }: PassageRequest): string {
   const origin =
-    item.source === 'web'
-      ? new URL(item.canonical_url).hostname.replace(/^www\./, '')
-      : SOURCE_NAMES[item.source];
-  const introduction = `That's “${formatTitle(item)}”, a ${item.kind} from ${origin}.`;
-  // The title has just been said, so it is dropped where the summary opens with it.
-  const summary = (item.summary ?? '').replace(
-    /^(.{1,120}?)(?:: a |[.!?] (?=\S))/,
-    (opening, subject: string) => {
-      if (subject.toLowerCase() !== item.title.toLowerCase()) return opening;
-      return opening.endsWith(': a ') ? "It's a " : '';
-    },
+    source.source === 'web'
+      ? new URL(source.canonical_url).hostname.replace(/^www\./, '')
+      : SOURCE_NAMES[source.source];
+  const firstOpening = source.support >= CERTAIN_SUPPORT ? "That's" : 'The closest match is';
+  const opening = isFirst ? firstOpening : "There's also";
+  const summary = removeLeadingTitle(source.summary ?? '', source.title);
+  const recalledTerms = findDetailTerms(
+    source,
+    terms,
+    collectLexemes(`${source.title} ${summary}`),
   );
-  const recalledTerms = findUnmatchedTerms(terms, `${item.title} ${summary}`);
-  const [quotation = ''] = selectSentences(item, { terms: recalledTerms, maxWordCount: 0 });
-  const isRecalled = findUnmatchedTerms(recalledTerms, quotation).length < recalledTerms.length;
-  return [introduction, summary, isRecalled ? quotation : ''].filter(Boolean).join(' ');
+  const quotations =
+    recalledTerms.length > 0
+      ? selectSentences(source, { terms: recalledTerms, maxWordCount: 0 })
+      : [];
+  return [
+    `${opening} “${formatTitle(source)}”, a ${source.kind} from ${origin}.`,
+    summary,
+    ...quotations,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function formatList(heading: string, lines: string[]): string {
+  if (lines.length === 0) return '';
+  const omittedCount = lines.length - MAX_LIST_LENGTH;
+  const ending = omittedCount > 0 ? [`…and ${omittedCount} more in the save.`] : [];
+  return [heading, ...lines.slice(0, MAX_LIST_LENGTH), ...ending].join('\n');
 }
 
 /** Takes each list from the field that has the longest. */
-function findLists(item: ItemWithText): Pick<Lists, 'ingredients' | 'steps'> {
-  const fieldLists = [item.page_text, item.caption, item.screen_text].map((text) =>
+function writeLists(source: Source, names: ('ingredients' | 'steps')[]): string {
+  const fieldLists = [source.page_text, source.caption, source.screen_text].map((text) =>
     parseLists(text ?? ''),
   );
-  const findLongest = (name: 'ingredients' | 'steps') =>
-    fieldLists
+  const title = `“${formatTitle(source)}”`;
+  const sections = names.map((name) => {
+    const [entries = []] = fieldLists
       .map((lists) => lists[name])
-      .reduce((longest, list) => (list.length > longest.length ? list : longest));
-  return { ingredients: findLongest('ingredients'), steps: findLongest('steps') };
+      .sort((first, second) => second.length - first.length);
+    return name === 'steps'
+      ? formatList(
+          `Steps for ${title}`,
+          entries.map((step, index) => `${index + 1}. ${step}`),
+        )
+      : formatList(
+          `What you need for ${title}`,
+          entries.map((line) => (line.endsWith(':') ? line : `- ${line}`)),
+        );
+  });
+  return sections.filter(Boolean).join('\n\n');
 }
 
-function formatList(heading: string, lines: string[]): string[] {
-  if (lines.length === 0) return [];
-  const omittedCount = lines.length - MAX_LIST_LENGTH;
-  const ending = omittedCount > 0 ? [`…and ${omittedCount} more in the save.`] : [];
-  return [[heading, ...lines.slice(0, MAX_LIST_LENGTH), ...ending].join('\n')];
-}
-
-function writeLists(item: ItemWithText, kind: QuestionKind): string {
-  const { ingredients, steps } = findLists(item);
-  const title = `“${formatTitle(item)}”`;
-  const ingredientLines = ingredients.map((line) => (line.endsWith(':') ? line : `• ${line}`));
-  const stepLines = steps.map((step, index) => `${index + 1}. ${step}`);
-  const sections = [
-    ...(kind === 'steps' || kind === 'method'
-      ? []
-      : formatList(`Ingredients for ${title}`, ingredientLines)),
-    ...(kind === 'ingredients' ? [] : formatList(`Steps for ${title}`, stepLines)),
-  ];
-  return sections.join('\n\n');
-}
-
-/** Quotes the opening of the content, for a question about all of it that no list answers. */
-function writeOpening(item: ItemWithText, maxWordCount: number): string {
-  const isRough = item.processing_notice === 'low_accuracy_transcript';
-  const fields = [item.page_text, isRough ? null : item.transcript, item.screen_text, item.caption];
-  const [sentences = []] = fields
-    .map((text) => extractSentences(text ?? ''))
-    .sort((first, second) => second.join().length - first.join().length);
+/** Quotes the opening of the main text, for a question about all of it that no list answers. */
+function writeOpening({ sentences }: Source, maxWordCount: number): string {
+  const mainField = (sentences.find(({ isRough }) => !isRough) ?? sentences[0])?.field;
   let wordCount = 0;
-  const leadingSentences = sentences.filter(
-    (sentence, index) => (wordCount += countWords(sentence)) <= maxWordCount || index === 0,
-  );
-  return limitWords(leadingSentences.map(toSentence).join(' '), maxWordCount);
+  return sentences
+    .filter(({ field }) => field === mainField)
+    .filter(({ text }, index) => (wordCount += countWords(text)) <= maxWordCount || index === 0)
+    .map(({ text }) => toSentence(text))
+    .join(' ');
 }
 
 /** Returns what one item says in answer to the question, or an empty string. */
-export function writePassage(item: ItemWithText, request: PassageRequest): string {
+export function writePassage(source: SupportedSource, request: PassageRequest): string {
   const { kind, terms, answerType, maxWordCount } = request;
-  const isAboutWholeItem = !answerType && findUnmatchedTerms(terms, item.title).length === 0;
-  const writeDetail = () => selectSentences(item, request).join(' ');
+  const hasDetailTerms = findDetailTerms(source, terms, source.titleLexemes).length > 0;
+  const writeDetail = () => selectSentences(source, request).join(' ');
+  const writeProse = () => (hasDetailTerms ? writeDetail() : writeOpening(source, maxWordCount));
   switch (kind) {
     case 'ingredients':
     case 'steps':
+      return writeLists(source, [kind]) || writeProse();
     case 'recipe':
-      return writeLists(item, kind) || writeOpening(item, maxWordCount);
-    case 'method': {
-      const content = [item.page_text, item.transcript, item.screen_text, item.caption].join('\n');
-      const detailTerms = findUnmatchedTerms(terms, item.title);
-      const hasDetail = findUnmatchedTerms(detailTerms, content).length < detailTerms.length;
-      return hasDetail ? writeDetail() : writeLists(item, kind) || writeOpening(item, maxWordCount);
-    }
+      return writeLists(source, ['ingredients', 'steps']) || writeProse();
+    case 'method':
+      return hasDetailTerms ? writeDetail() : writeLists(source, ['steps']) || writeProse();
     case 'saves':
     case 'overview':
-      return answerType && kind === 'overview' ? writeDetail() : writeOverview(item, request);
+      return answerType?.isReliable ? writeDetail() : writeOverview(source, request);
     case 'detail':
-      return isAboutWholeItem ? writeOverview(item, request) : writeDetail();
+      return hasDetailTerms ||
+        answerType ||
+        !terms.some((term) => matchesTerm(term, source.titleLexemes))
+        ? writeDetail()
+        : writeOverview(source, request);
   }
 }

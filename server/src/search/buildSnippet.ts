@@ -41,7 +41,10 @@ function cutExcerpt(text: string, matchStart: number): string {
   const body = truncateText(text.slice(matchStart), SNIPPET_LENGTH - head.length);
   const isTailCut = matchStart + body.length < text.length;
   const tail = isTailCut ? body.replace(/\s+\S{0,20}$/, '') + ELLIPSIS : body;
-  return (head + tail).trim().replace(/\s*\n\s*/g, ' · ');
+  return (head + tail)
+    .trim()
+    .replace(/\s*\n\s*(?:[-*•] )?/g, ' · ')
+    .replace(/^(…?)[-*•] /, '$1');
 }
 
 function listHighlights(text: string, lexemes: ReadonlySet<string>): Snippet['highlights'] {

@@ -10,7 +10,8 @@ const MAX_INPUT_LENGTH = 600;
 const model = await initModel(modelSource);
 
 async function embedText(text: string): Promise<Float32Array> {
-  const input = truncateText(text, MAX_INPUT_LENGTH).replace(/\s+/g, ' ').trim();
+  // The encoder is case-sensitive, and queries are mostly typed in lower case.
+  const input = truncateText(text, MAX_INPUT_LENGTH).replace(/\s+/g, ' ').trim().toLowerCase();
   // The encoder throws on an empty string.
   return Float32Array.from(await model.embed(input || '.'));
 }

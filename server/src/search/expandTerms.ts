@@ -1,14 +1,17 @@
 import { distance } from 'fastest-levenshtein';
 import type { Database } from '../db/pool.js';
 import { isEnglishWord, splitCompound } from './language/dictionary.js';
-import { listSingleEdits } from './language/spelling.js';
+import { listSpellingCandidates } from './language/spelling.js';
 import { isLatinWord, toLexeme } from './language/tokenize.js';
 import { createTerm, type QueryTerm } from './parseQuery.js';
 import { findWords, type SearchScope } from './searchQueries.js';
 
 const MAX_ALTERNATIVE_COUNT = 30;
-/** A completion counts for less when the typed word is a whole word too: `car`, `carbonara`. */
-const WEIGHTS = { correction: 0.9, completion: 0.9, completionOfWholeWord: 0.5 };
+/** A longer word counts for less when the typed word is a whole word too: `car`, `carbonara`. */
+const WEIGHTS = { correction: 0.9, completion: 0.9, longerWord: 0.7, guess: 0.5 };
+const MIN_WHOLE_WORD_LENGTH = 3;
+/** Words that start with a stem of this length are mostly derived from it: `cheap`, `cheapest`. */
+const MIN_ROOT_LENGTH = 5;
 
 const MIN_CORRECTED_LENGTH = 4;
 const MAX_CORRECTED_LENGTH = 20;
@@ -19,23 +22,36 @@ const MIN_DOUBLE_EDIT_LENGTH = 8;
 const DOUBLE_EDIT_PREFIX_LENGTH = 3;
 
 function addAlternatives(term: QueryTerm, words: string[], weight: number): QueryTerm {
-  const alternatives = words
-    .slice(0, MAX_ALTERNATIVE_COUNT)
-    .map((word): [string, number] => [toLexeme(word), weight]);
-  return { ...term, lexemeWeights: new Map([...alternatives, ...term.lexemeWeights]) };
+  const lexemeWeights = new Map(term.lexemeWeights);
+  for (const lexeme of words.slice(0, MAX_ALTERNATIVE_COUNT).map(toLexeme)) {
+    lexemeWeights.set(lexeme, Math.max(weight, lexemeWeights.get(lexeme) ?? 0));
+  }
+  return { ...term, lexemeWeights };
 }
 
-/** Lets the term match the scope's words that start with it. */
+/** Lets the term match the words that start with it, first those of items with `otherLexemes`. */
 export async function completeTerm(
   db: Database,
   scope: SearchScope,
   term: QueryTerm,
+  otherLexemes: string[],
 ): Promise<QueryTerm> {
   if (!/^\p{L}/u.test(term.word)) return term;
-  const words = await findWords(db, scope, { prefix: term.word });
-  if (words.includes(term.word)) return addAlternatives(term, words, WEIGHTS.completionOfWholeWord);
-  const completedTerm = addAlternatives(term, words, WEIGHTS.completion);
-  return { ...completedTerm, replacement: isEnglishWord(term.word) ? undefined : words[0] };
+  const words = await findWords(db, scope, { prefix: term.word, preferredLexemes: otherLexemes });
+  if (words.length === 0) return term;
+  if (term.word.length < MIN_WHOLE_WORD_LENGTH)
+    return addAlternatives(term, words, WEIGHTS.completion);
+  if (words.includes(term.word) || isEnglishWord(term.word)) {
+    return addAlternatives(term, words, WEIGHTS.longerWord);
+  }
+  // The stem of an unfinished word can be another word: `speake` is not `speak`.
+  const lexemeWeights = new Map(term.lexemeWeights);
+  lexemeWeights.set(toLexeme(term.word), WEIGHTS.guess);
+  return addAlternatives(
+    { ...term, lexemeWeights, replacement: words[0] },
+    words,
+    WEIGHTS.completion,
+  );
 }
 
 async function findCorrections(db: Database, scope: SearchScope, word: string): Promise<string[]> {
@@ -43,25 +59,33 @@ async function findCorrections(db: Database, scope: SearchScope, word: string): 
   const minLength = isEnglish ? MIN_CORRECTED_ENGLISH_LENGTH : MIN_CORRECTED_LENGTH;
   if (!isLatinWord(word) || word.length < minLength || word.length > MAX_CORRECTED_LENGTH)
     return [];
-  const singleEdits = await findWords(db, scope, { words: listSingleEdits(word) });
+  const singleEdits = await findWords(db, scope, { words: listSpellingCandidates(word) });
   if (singleEdits.length > 0 || isEnglish || word.length < MIN_DOUBLE_EDIT_LENGTH)
     return singleEdits;
   const words = await findWords(db, scope, { prefix: word.slice(0, DOUBLE_EDIT_PREFIX_LENGTH) });
   return words.filter((candidate) => distance(word, candidate) <= 2);
 }
 
-/** Replaces a term that no item contains with its spelling corrections, or with its parts. */
+/** Replaces a term that no item contains with corrections, derived words or its parts. */
 export async function correctTerm(
   db: Database,
   scope: SearchScope,
   term: QueryTerm,
 ): Promise<QueryTerm[]> {
   const corrections = await findCorrections(db, scope, term.word);
-  if (corrections.length > 0) {
-    return [
-      { ...addAlternatives(term, corrections, WEIGHTS.correction), replacement: corrections[0] },
-    ];
+  const [replacement] = corrections;
+  if (replacement) {
+    // An English word is probably meant as typed, and typing errors seldom hit the first letter.
+    const isDoubtful = isEnglishWord(term.word) || replacement[0] !== term.word[0];
+    if (isDoubtful) return [addAlternatives(term, corrections, WEIGHTS.guess)];
+    return [addAlternatives({ ...term, replacement }, corrections, WEIGHTS.correction)];
   }
+  const root = toLexeme(term.word);
+  const derivedWords =
+    root.length >= MIN_ROOT_LENGTH && isEnglishWord(term.word)
+      ? await findWords(db, scope, { prefix: root })
+      : [];
+  if (derivedWords.length > 0) return [addAlternatives(term, derivedWords, WEIGHTS.guess)];
   const parts = splitCompound(term.word);
   const knownParts = parts.length > 0 ? await findWords(db, scope, { words: parts }) : [];
   const isCompound = parts.length > 0 && parts.every((part) => knownParts.includes(part));

@@ -6,7 +6,7 @@ import { CATEGORY_WORDS, FILLER_WORDS, GENERIC_WORDS, STOP_WORDS } from './langu
 const MAX_TERM_COUNT = 24;
 
 /** People recall a save's nouns, and replace its verbs and adjectives with their own. */
-export const IMPORTANCE = { noun: 1, modifier: 0.6, generic: 0.2 };
+export const IMPORTANCE = { noun: 1, modifier: 0.5, generic: 0.2 };
 
 const FILLER_PHRASE_PATTERN =
   /\b(?:(?:from )?(?:last|this) (?:week|month|year|night)|the other day|a while (?:ago|back)|(?:a few|a couple of|\w+) (?:days?|weeks?|months?) ago)\b/gi;

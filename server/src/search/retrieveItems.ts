@@ -4,36 +4,29 @@ import { isEnglishWord } from './language/dictionary.js';
 import { resemblesEnglish } from './language/spelling.js';
 import { FILLER_WORDS, STOP_WORDS } from './language/wordLists.js';
 import { listLexemes, type ParsedQuery, type QueryTerm } from './parseQuery.js';
-import { isTermMatched, scoreText, type TextScore } from './scoreText.js';
+import { rankCandidates, type RankedItem } from './rankCandidates.js';
+import { isTermMatched, scoreText, weighTerms, type WeightedTerm } from './scoreText.js';
 import {
-  findEmbeddings,
+  findCandidates,
   findTextMatches,
   getCorpusStatistics,
   type SearchScope,
   type TextMatch,
 } from './searchQueries.js';
 import type { TextEmbedder } from './textEmbedder.js';
-import { computeCosine, decodeEmbedding } from './vectors.js';
 
 /** This many best items by text, and as many by meaning, receive a full score. */
 const CANDIDATE_COUNT = 150;
 const MAX_CORRECTED_TERM_COUNT = 4;
-const SIMILARITY_WEIGHT = Number(process.env.SW ?? 2.5);
 
 export interface RetrievalServices {
   pool: Database;
   embedder: TextEmbedder;
 }
 
-export interface RankedItem extends TextScore {
-  /** The cosine between the query and the item's opening words. */
-  similarity: number;
-  score: number;
-}
-
 export interface Retrieval {
   /** The query's terms with their completions and corrections. */
-  terms: QueryTerm[];
+  terms: WeightedTerm[];
   /** Best first, including poor matches: each caller applies its own threshold. */
   items: RankedItem[];
 }
@@ -60,7 +53,11 @@ async function matchText(
     word === query.words.at(-1) && (isTyping || word.length <= 2 || !isEnglishWord(word));
 
   const typedTerms = await Promise.all(
-    query.terms.map(async (term) => (mayBeUnfinished(term) ? completeTerm(db, scope, term) : term)),
+    query.terms.map(async (term) =>
+      mayBeUnfinished(term)
+        ? completeTerm(db, scope, term, listLexemes(query.terms.filter((other) => other !== term)))
+        : term,
+    ),
   );
   const matches = await findMatches(typedTerms);
   const unknownTerms = typedTerms
@@ -94,28 +91,25 @@ export async function retrieveItems(
 ): Promise<Retrieval> {
   const { scope, query } = request;
   if (query.terms.length === 0) return { terms: [], items: [] };
-  const [{ terms, matches }, statistics] = await Promise.all([
+  const [{ terms: expandedTerms, matches }, statistics] = await Promise.all([
     matchText(pool, request),
     getCorpusStatistics(pool, scope),
   ]);
-  // The encoder maps nonsense to an arbitrary vector, which some item is always near.
-  const hasMeaning = query.hasContentWords && terms.some((term) => resemblesEnglish(term.word));
-  if (matches.length === 0 && !hasMeaning) return { terms, items: [] };
+  const terms = weighTerms(expandedTerms, matches, statistics);
+  const textScores = matches
+    .map((match) => scoreText(terms, match, statistics))
+    .sort((first, second) => second.relevance - first.relevance);
 
-  const textScores = scoreText(terms, matches, statistics);
-  const embedding = await embedder.embedText(buildEmbeddingText(query, terms));
-  const candidates = await findEmbeddings(pool, scope, {
-    itemIds: textScores.slice(0, CANDIDATE_COUNT).map((score) => score.id),
+  // The encoder maps names and nonsense to arbitrary vectors, which some item is always near.
+  const hasMeaning =
+    query.hasContentWords && terms.some((term) => resemblesEnglish(term.replacement ?? term.word));
+  const embedding = hasMeaning
+    ? await embedder.embedText(buildEmbeddingText(query, terms))
+    : undefined;
+  const candidates = await findCandidates(pool, scope, {
+    itemIds: textScores.slice(0, CANDIDATE_COUNT).map(({ id }) => id),
     embedding,
-    limit: hasMeaning ? CANDIDATE_COUNT : 0,
+    nearestCount: CANDIDATE_COUNT,
   });
-
-  const textScoreById = new Map(textScores.map((score) => [score.id, score]));
-  const items = candidates.map(({ id, embedding: itemEmbedding }) => {
-    const { coverage = 0, relevance = 0, matchedTermCount = 0 } = textScoreById.get(id) ?? {};
-    const similarity = itemEmbedding ? computeCosine(embedding, decodeEmbedding(itemEmbedding)) : 0;
-    const score = (coverage + relevance) / 2 + SIMILARITY_WEIGHT * similarity;
-    return { id, coverage, relevance, matchedTermCount, similarity, score };
-  });
-  return { terms, items: items.sort((first, second) => second.score - first.score) };
+  return { terms, items: rankCandidates(candidates, textScores, embedding) };
 }

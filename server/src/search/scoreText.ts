@@ -12,10 +12,9 @@ export interface TextScore {
   id: string;
   /** The share of the query's weight that the item matches, from 0 to 1. */
   coverage: number;
-  /** BM25 divided by the query's weight: about 1 when each term occurs once. */
+  /** Based on BM25, and about 1 when each term occurs once. */
   relevance: number;
-  /** The number of terms that the item matches. */
-  matchedTermCount: number;
+  matchedTerms: WeightedTerm[];
 }
 
 export function computeIdf(documentCount: number, matchCount: number): number {
@@ -38,32 +37,42 @@ export function isTermMatched(term: QueryTerm, matches: TextMatch[]): boolean {
   return matches.some((match) => matchTerm(term, match).weight > 0);
 }
 
-/** Scores every match by BM25, best first. `matches` must hold all items that match any term. */
-export function scoreText(
+export interface WeightedTerm extends QueryTerm {
+  /** The term's part of the query's weight, by importance and rarity. The shares sum to 1. */
+  share: number;
+}
+
+/** `matches` must hold all items that match any term. */
+export function weighTerms(
   terms: QueryTerm[],
   matches: TextMatch[],
-  { itemCount, meanWordCount }: CorpusStatistics,
-): TextScore[] {
-  const weightedTerms = terms.map((term) => {
+  { itemCount }: CorpusStatistics,
+): WeightedTerm[] {
+  const weights = terms.map((term) => {
     const matchCount = matches.filter((match) => matchTerm(term, match).weight > 0).length;
-    const idf = computeIdf(itemCount + PRIOR_ITEM_COUNT, Math.max(matchCount, 1));
-    return { term, termWeight: term.importance * idf };
+    return term.importance * computeIdf(itemCount + PRIOR_ITEM_COUNT, Math.max(matchCount, 1));
   });
-  const queryWeight = weightedTerms.reduce((sum, { termWeight }) => sum + termWeight, 0);
+  const queryWeight = weights.reduce((sum, weight) => sum + weight, 0);
+  return terms.map((term, index) => ({ ...term, share: (weights[index] ?? 0) / queryWeight }));
+}
 
-  return matches
-    .map((match) => {
-      const lengthFactor = 1 - BM25_B + (BM25_B * match.wordCount) / (meanWordCount || 1);
-      const score = { id: match.id, coverage: 0, relevance: 0, matchedTermCount: 0 };
-      for (const { term, termWeight } of weightedTerms) {
-        const { weight, frequency } = matchTerm(term, match);
-        const share = (weight * termWeight) / queryWeight;
-        score.coverage += share;
-        score.matchedTermCount += Math.sign(weight);
-        score.relevance +=
-          (share * frequency * (BM25_K1 + 1)) / (frequency + BM25_K1 * lengthFactor);
-      }
-      return score;
-    })
-    .sort((first, second) => second.coverage + second.relevance - first.coverage - first.relevance);
+export function scoreText(
+  terms: WeightedTerm[],
+  match: TextMatch,
+  { meanWordCount }: CorpusStatistics,
+): TextScore {
+  const lengthFactor = 1 - BM25_B + (BM25_B * match.wordCount) / (meanWordCount || 1);
+  const matchedTerms: WeightedTerm[] = [];
+  let coverage = 0;
+  let bm25 = 0;
+  for (const term of terms) {
+    const { weight, frequency } = matchTerm(term, match);
+    if (weight === 0) continue;
+    matchedTerms.push(term);
+    coverage += weight * term.share;
+    bm25 +=
+      (weight * term.share * frequency * (BM25_K1 + 1)) / (frequency + BM25_K1 * lengthFactor);
+  }
+  // Scaling by coverage keeps one frequent word from outweighing the rest of the query.
+  return { id: match.id, matchedTerms, coverage, relevance: (coverage * (coverage + bm25)) / 2 };
 }

@@ -1,7 +1,8 @@
 import { addThumbnailUrl } from '../items/itemRows.js';
 import { buildSnippet } from './buildSnippet.js';
 import { listLexemes, parseQuery } from './parseQuery.js';
-import { retrieveItems, type RankedItem, type RetrievalServices } from './retrieveItems.js';
+import type { RankedItem } from './rankCandidates.js';
+import { retrieveItems, type RetrievalServices } from './retrieveItems.js';
 import { listItemsWithText, type SearchScope } from './searchQueries.js';
 import type { SearchResult } from './searchSchemas.js';
 
@@ -11,9 +12,9 @@ const MAX_RELATED_RESULT_COUNT = 12;
 const STRONG_COVERAGE = 0.6;
 /** An item with less matches only a minor word of the query. */
 const MIN_COVERAGE = 0.25;
-const MIN_RELATED_SCORE = Number(process.env.RS ?? 0.6);
+const MIN_RELATED_SCORE = 0.55;
 /** As a share of the best score. Beside a clear match, only close items are worth showing. */
-const MIN_RELATIVE_SCORE = Number(process.env.RR ?? 0.5);
+const MIN_RELATIVE_SCORE = 0.45;
 
 /**
  * An item that has only part of the query is a text match if it outranks every item that has none
@@ -46,7 +47,7 @@ export async function searchItems(
   const rows = await listItemsWithText(services.pool, scope.userId, [...rankedItems.keys()]);
   const lexemes = new Set(listLexemes(terms));
   return rows.map((row) => {
-    const matchedTermCount = rankedItems.get(row.id)?.matchedTermCount ?? 0;
+    const matchedTermCount = rankedItems.get(row.id)?.matchedTerms.length ?? 0;
     return {
       item: addThumbnailUrl(row, baseUrl),
       match_type: groups.text.some(({ id }) => id === row.id) ? 'text' : 'related',

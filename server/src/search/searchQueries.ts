@@ -26,6 +26,11 @@ function listScopeValues({ userId, category, isReadyOnly = false }: SearchScope)
   return [userId, category, isReadyOnly];
 }
 
+/** Returns a tsquery literal, or null, which matches nothing, for no lexemes. */
+function buildAnyQuery(lexemes: string[]): string | null {
+  return lexemes.map(quoteLexeme).join('|') || null;
+}
+
 export interface CorpusStatistics {
   itemCount: number;
   meanWordCount: number;
@@ -64,56 +69,81 @@ export function findTextMatches(
        )) AS frequencies
      FROM ${SCOPED_ITEMS}
      WHERE search_tsv @@ $5::tsquery OR (cardinality($6::item_category[]) > 0 AND category = ANY($6))`,
-    [...listScopeValues(scope), lexemes, lexemes.map(quoteLexeme).join('|'), categories],
+    [...listScopeValues(scope), lexemes, buildAnyQuery(lexemes), categories],
   );
+}
+
+interface WordFilter {
+  words?: string[];
+  prefix?: string;
+  /** The words of items that contain one of these come first. */
+  preferredLexemes?: string[];
 }
 
 /** Lists the scope's words that equal one of `words` or start with `prefix`, commonest first. */
 export async function findWords(
   db: Database,
   scope: SearchScope,
-  { words = [], prefix }: { words?: string[]; prefix?: string },
+  { words = [], prefix, preferredLexemes = [] }: WordFilter,
 ): Promise<string[]> {
   const operands = [...words.map(quoteLexeme), ...(prefix ? [`${quoteLexeme(prefix)}:*`] : [])];
   const rows = await queryRows<{ word: string }>(
     db,
-    `WITH matches AS MATERIALIZED (
-       SELECT search_words FROM ${SCOPED_ITEMS} WHERE search_words @@ $4::tsquery
+    `WITH sources AS (
+       SELECT search_words, id IN (SELECT id FROM ${SCOPED_ITEMS} WHERE search_tsv @@ $8::tsquery) AS is_preferred
+       FROM ${SCOPED_ITEMS}
+       WHERE search_words @@ $4::tsquery
+       ORDER BY is_preferred DESC, word_count
+       LIMIT $5
      )
      SELECT word
-     FROM (SELECT * FROM matches LIMIT $5) AS sources,
-       unnest(tsvector_to_array(search_words)) AS word
+     FROM sources, unnest(tsvector_to_array(search_words)) AS word
      WHERE word = ANY($6) OR starts_with(word, $7)
      GROUP BY word
-     ORDER BY count(*) DESC, word`,
-    [...listScopeValues(scope), operands.join('|'), MAX_WORD_SOURCE_COUNT, words, prefix],
+     ORDER BY bool_or(is_preferred) DESC, count(*) DESC, word`,
+    [
+      ...listScopeValues(scope),
+      operands.join('|'),
+      MAX_WORD_SOURCE_COUNT,
+      words,
+      prefix,
+      buildAnyQuery(preferredLexemes),
+    ],
   );
   return rows.map((row) => row.word);
 }
 
-export interface EmbeddedItem {
+export interface Candidate {
   id: string;
+  title: string;
+  category: Category;
   embedding: Buffer | null;
 }
 
-/** Returns the items `itemIds`, and the `limit` items whose signs are nearest to `embedding`. */
-export function findEmbeddings(
+interface CandidateFilter {
+  itemIds: string[];
+  embedding?: Float32Array;
+  nearestCount: number;
+}
+
+/** Returns the items `itemIds` and those whose signs are nearest to `embedding`, newest first. */
+export function findCandidates(
   db: Database,
   scope: SearchScope,
-  { itemIds, embedding, limit }: { itemIds: string[]; embedding: Float32Array; limit: number },
-): Promise<EmbeddedItem[]> {
+  { itemIds, embedding, nearestCount }: CandidateFilter,
+): Promise<Candidate[]> {
   return queryRows(
     db,
-    `SELECT id, embedding
+    `SELECT id, title, category, embedding
      FROM items
      WHERE id = ANY($4::uuid[] || ARRAY(
        SELECT id FROM ${SCOPED_ITEMS}
-       WHERE embedding_signs IS NOT NULL
-       ORDER BY bit_count(embedding_signs # $5::bit(512))
+       WHERE $5::bit(512) IS NOT NULL AND embedding_signs IS NOT NULL
+       ORDER BY bit_count(embedding_signs # $5)
        LIMIT $6
      ))
      ORDER BY created_at DESC, id`,
-    [...listScopeValues(scope), itemIds, encodeSigns(embedding), limit],
+    [...listScopeValues(scope), itemIds, embedding && encodeSigns(embedding), nearestCount],
   );
 }
 

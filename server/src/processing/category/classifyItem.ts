@@ -9,10 +9,14 @@ const PRIORS: Record<ItemKind, Partial<Record<Category, number>>> = {
   post: {},
 };
 
+export function measureCategorySimilarity(embedding: Float32Array, category: Category): number {
+  return computeCosine(embedding, centroids[category]);
+}
+
 /** Returns the category whose example texts are nearest to `embedding` on average. */
 export function classifyItem(embedding: Float32Array, kind: ItemKind): Category {
   const scores = CATEGORIES.map(
-    (category) => computeCosine(embedding, centroids[category]) + (PRIORS[kind][category] ?? 0),
+    (category) => measureCategorySimilarity(embedding, category) + (PRIORS[kind][category] ?? 0),
   );
   return CATEGORIES[scores.indexOf(Math.max(...scores))] ?? 'other';
 }

@@ -1,12 +1,14 @@
 import { parseLists } from '../../search/language/lists.js';
 import { extractSentences } from '../../search/language/prose.js';
 import { capitalize, countWords, limitWords } from '../../search/language/sentences.js';
-import { collectLexemes } from '../../search/language/tokenize.js';
+
 import { STOP_WORDS } from '../../search/language/wordLists.js';
 import type { ItemText } from '../content.js';
+import { isInformative, measureOverlap } from './contentWords.js';
 
 const MAX_TITLE_WORD_COUNT = 14;
 const MAX_HEADING_WORD_COUNT = 8;
+const NAME_PATTERN = /^\p{Lu}\p{Ll}\S*(?: (?:\p{Lu}\S*|&|of|the|in)){1,5}$/u;
 
 /** Turns a line in capitals, as videos often show it, into title case. */
 export function normalizeCapitals(line: string): string {
@@ -33,18 +35,26 @@ function chooseOpening({ caption, screenText = '' }: ItemText): string | undefin
   const captionOpening = findOpeningSentence(caption);
   const { heading, otherLines } = parseLists(screenText);
   if (!heading || countWords(heading) > MAX_HEADING_WORD_COUNT) {
-    return captionOpening ?? findOpeningSentence(otherLines.join('\n'));
+    const screenOpening = findOpeningSentence(otherLines.join('\n'));
+    // A name on screen, as in "Franklin Barbecue", also says more than a vague caption.
+    const isName = screenOpening && NAME_PATTERN.test(screenOpening);
+    return isName && !isInformative(captionOpening ?? '')
+      ? screenOpening
+      : (captionOpening ?? screenOpening);
   }
   if (!captionOpening || countWords(captionOpening) > MAX_HEADING_WORD_COUNT) return heading;
-  const captionLexemes = collectLexemes(captionOpening);
-  const repeatsHeading = [...collectLexemes(heading)].every((lexeme) => captionLexemes.has(lexeme));
-  return repeatsHeading ? captionOpening : heading;
+  return measureOverlap(heading, captionOpening) === 1 ? captionOpening : heading;
 }
 
 function describeOrigin({ kind, author, url }: ItemText): string {
   const noun = capitalize(kind);
   if (author) return `${noun} by ${author}`;
   return `${noun} from ${new URL(url).hostname.replace(/^www\./, '')}`;
+}
+
+/** Whether `title` names only where the item came from, as in "Video by cook". */
+export function isOriginTitle(title: string): boolean {
+  return /^(?:Video|Post|Page) (?:by|from) \S+$/.test(title);
 }
 
 /** Returns the publisher's title, or else the opening words of the content, or else its origin. */

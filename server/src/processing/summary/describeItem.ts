@@ -1,10 +1,10 @@
-import { hasFoodMeasure, parseLists } from '../../search/language/lists.js';
+import { parseLists } from '../../search/language/lists.js';
 import { extractSentences } from '../../search/language/prose.js';
 import { limitWords } from '../../search/language/sentences.js';
 import { buildSearchIndex, type SearchIndex } from '../../search/searchIndex.js';
 import { truncateText } from '../../text/truncateText.js';
 import type { ItemText } from '../content.js';
-import { deriveTitle } from './deriveTitle.js';
+import { deriveTitle, isOriginTitle } from './deriveTitle.js';
 import { summarize } from './summarize.js';
 
 /** The title, the summary and the embedding depend only on the opening of each field. */
@@ -38,7 +38,7 @@ function buildEmbeddingText(text: ItemText, title: string, summary: string | nul
   const speechAndScreen =
     text.notice === 'low_accuracy_transcript' ? [screenText, transcript] : [transcript, screenText];
   const parts = [
-    caption.startsWith(title) ? '' : title,
+    caption.startsWith(title) || isOriginTitle(title) ? '' : title,
     caption.replaceAll('#', ''),
     text.description ? (summary ?? '') : '',
     ...[...speechAndScreen, pageText].flatMap(extractSentences),
@@ -54,13 +54,14 @@ export function describeItem(text: ItemText): ItemDescription {
   return {
     title,
     summary,
-    searchIndex: buildSearchIndex({ ...text, title, summary }),
+    // A summary without a description only repeats the other fields, in a frame of stock words.
+    searchIndex: buildSearchIndex({ ...text, title, summary: text.description ? summary : null }),
     embeddingText: buildEmbeddingText(openings, title, summary),
     isRecipe: [openings.caption, openings.screenText, openings.pageText]
       .map((field) => parseLists(field ?? ''))
       .some(
-        ({ ingredients, steps }) =>
-          hasFoodMeasure(ingredients) && ingredients.length > 2 && steps.length > 0,
+        ({ isRecipe, ingredients, steps }) =>
+          isRecipe && ingredients.length > 2 && steps.length > 0,
       ),
   };
 }

@@ -1,21 +1,28 @@
-import { getIngredientName, hasFoodMeasure, type Lists } from '../../search/language/lists.js';
+import { findModifiers, isEnglishWord } from '../../search/language/dictionary.js';
+import { getIngredientName, type Lists } from '../../search/language/lists.js';
 import {
   countWords,
   joinAsList,
   splitSentences,
   toSentence,
 } from '../../search/language/sentences.js';
-import { normalizeCapitals } from './deriveTitle.js';
+import { STOP_WORDS } from '../../search/language/wordLists.js';
+import { isOriginTitle, normalizeCapitals } from './deriveTitle.js';
 
 const MAX_INGREDIENT_COUNT = 5;
 const MAX_NAME_WORD_COUNT = 4;
 const MAX_SUBJECT_WORD_COUNT = 8;
 const MAX_LIST_WORD_COUNT = 36;
-const STAPLE_PATTERN = /\b(?:salt|water|black pepper|oil|baking (?:soda|powder))\b|^pepper$/;
+const MIN_ENGLISH_SHARE = 0.6;
+const STAPLE_PATTERN =
+  /\b(?:salt|water|black pepper|oil|baking (?:soda|powder))\b|^pepper$|^serv(?:es|ings?)$/;
 
-function introduce(subject: string | undefined, description: string): string {
+/** Returns "Subject: description.", or only the description when the subject is not a short name. */
+export function introduce(subject: string, description: string): string {
   const isName =
-    subject && countWords(subject) <= MAX_SUBJECT_WORD_COUNT && !/[.:!?…|]/.test(subject);
+    countWords(subject) <= MAX_SUBJECT_WORD_COUNT &&
+    !/[:!?…|]|\. /.test(subject) &&
+    !isOriginTitle(subject);
   return toSentence(isName ? `${normalizeCapitals(subject)}: ${description}` : description);
 }
 
@@ -25,19 +32,25 @@ export function takeLeadingEntries(entries: string[]): string[] {
   return entries.filter((entry) => (wordCount += countWords(entry)) <= MAX_LIST_WORD_COUNT);
 }
 
-/** Returns "Lemon pasta: a recipe in 3 steps with linguine, lemons and parmesan." */
-export function describeRecipe(lists: Lists, subject?: string): string | undefined {
-  if (!hasFoodMeasure(lists.ingredients)) return undefined;
-  const names = lists.ingredients
-    .filter((line) => !line.endsWith(':'))
+/** False for what is left of a line such as "creamy, salted peanut butter" or "juice of 1 lime". */
+function isNounPhrase(name: string): boolean {
+  const words = name.split(' ');
+  if (words.length > MAX_NAME_WORD_COUNT || !/^\p{L}[\p{L} '’/-]+$/u.test(name)) return false;
+  return words.length > 1
+    ? !STOP_WORDS.has(words.at(-1) ?? '')
+    : !findModifiers(['the', name]).has(name);
+}
+
+/** Returns "linguine, lemons and parmesan", or "9 ingredients" for a recipe in another language. */
+export function describeIngredients({ ingredients }: Lists): string {
+  const lines = ingredients.filter((line) => !line.endsWith(':'));
+  const names = lines
     .map(getIngredientName)
-    .filter(
-      (name) => name && countWords(name) <= MAX_NAME_WORD_COUNT && !STAPLE_PATTERN.test(name),
-    );
-  if (names.length === 0) return undefined;
-  const mainNames = [...new Set(names)].slice(0, MAX_INGREDIENT_COUNT);
-  const stepCount = lists.steps.length > 1 ? ` in ${lists.steps.length} steps` : '';
-  return introduce(subject, `a recipe${stepCount} with ${joinAsList(mainNames)}`);
+    .filter((name) => isNounPhrase(name) && !STAPLE_PATTERN.test(name));
+  const words = names.flatMap((name) => name.split(/[ -]/));
+  const isEnglish = words.filter(isEnglishWord).length > words.length * MIN_ENGLISH_SHARE;
+  if (!isEnglish || names.length < 2) return `${lines.length} ingredients`;
+  return joinAsList([...new Set(names)].slice(0, MAX_INGREDIENT_COUNT));
 }
 
 /** Returns "Boil the pasta, melt the butter, then toss." for steps that are short enough. */
@@ -57,7 +70,9 @@ export function describeSteps({ steps }: Lists): string | undefined {
   return toSentence(`${clauses.slice(0, -1).join(separator)}${separator}then ${clauses.at(-1)}`);
 }
 
-/** Returns "Folding a fitted sheet: a guide in 4 steps." */
-export function describeGuide({ steps }: Lists, subject?: string): string | undefined {
-  return steps.length > 1 ? introduce(subject, `a guide in ${steps.length} steps`) : undefined;
+/** Returns "Lemon pasta: a recipe with linguine and lemons." or "Tie a tie: a guide in 4 steps." */
+export function describeLists(lists: Lists, subject: string): string | undefined {
+  if (lists.isRecipe) return introduce(subject, `a recipe with ${describeIngredients(lists)}`);
+  const stepCount = lists.steps.length;
+  return stepCount > 1 ? introduce(subject, `a guide in ${stepCount} steps`) : undefined;
 }

@@ -3,6 +3,7 @@ import { countWords, isTerminated } from './sentences.js';
 
 const MIN_LIST_LENGTH = 2;
 const MAX_INGREDIENT_WORD_COUNT = 30;
+const MAX_CAPTION_LINE_COUNT = 30;
 
 const STEP_PATTERN = /^(?:step (\d{1,2})\b[.):]?|(\d{1,2})(?:[.):](?!\d)| [-–]))\s*(\S.*)$/i;
 const INGREDIENTS_HEADING_PATTERN =
@@ -11,14 +12,14 @@ const STEPS_HEADING_PATTERN = /^(?:steps|method|instructions|directions|preparat
 const OTHER_HEADING_PATTERN = /^(?:notes?|tips?|nutrition|equipment):?$/i;
 
 const NUMBER = String.raw`[\d¼-¾⅐-⅞][\d¼-¾⅐-⅞.,/⁄ –-]{0,12}`;
-const FOOD_UNIT = String.raw`(?:k?g|grams?|ml|l|litres?|liters?|oz|ounces?|lbs?|pounds?|cups?|c|tsps?|tbsps?|tbs|teaspoons?|tablespoons?|cans?|tins?|jars?|cloves?|sticks?|slices?|sprigs?|stalks?|bunch(?:es)?|pinch(?:es)?|dash(?:es)?|handfuls?|packages?|packets?|quarts?|pints?)\b\.?`;
+const FOOD_UNIT = String.raw`(?:k?g|gr|grams?|ml|l|litres?|liters?|ozs?|ounces?|lbs?|pounds?|cups?|c|tsps?|tbsps?|tbs|teaspoons?|tablespoons?|cans?|tins?|jars?|cloves?|sticks?|slices?|sprigs?|stalks?|bunch(?:es)?|pinch(?:es)?|dash(?:es)?|handfuls?|packages?|packets?|heads?|loaf|quarts?|pints?)\b\.?`;
 const MEASURE_PATTERN = new RegExp(`${NUMBER}${FOOD_UNIT}`, 'i');
 const QUANTITY_LINE_PATTERN = new RegExp(
   String.raw`^(?!${NUMBER}(?:s|secs?|seconds?|mins?|minutes?|hours?|days?|°|[cf]\b|ingredients?|steps?)\b)${NUMBER}\p{L}|${NUMBER}${FOOD_UNIT}$`,
   'iu',
 );
 const AMOUNT_PATTERN = new RegExp(
-  String.raw`^(?:(?:${NUMBER}|/|${FOOD_UNIT}|(?:an?|x|to|of|about|plus|one|two|three|half|large|medium|small|heaped|heaping|level|whole|fresh(?:ly)?|finely|thinly|roughly|chopped|sliced|diced|minced|grated|packed)\b)\s*)+`,
+  String.raw`^(?:(?:${NUMBER}|/|${FOOD_UNIT}|(?:an?|x|to|of|about|plus|one|two|three|half|large|medium|small|heaped|heaping|level|whole|fresh(?:ly)?|finely|thinly|roughly|chopped|sliced|diced|minced|boneless,?|skinless|as needed|grated|packed)\b)\s*)+`,
   'i',
 );
 
@@ -28,6 +29,8 @@ export interface Lists {
   ingredients: string[];
   /** Without their numbers. */
   steps: string[];
+  /** False for a list of tools or materials. */
+  isRecipe: boolean;
   /** The lines outside both lists. */
   otherLines: string[];
 }
@@ -97,10 +100,13 @@ function findIngredientLines(lines: string[]): string[] {
   const run = takeWhile(lines.slice(startIndex), canBeIngredient);
   const isFollowedBySteps = STEP_PATTERN.test(lines[startIndex + run.length] ?? '');
   const list = isFollowedBySteps ? run : run.slice(0, run.findLastIndex(isQuantityLine) + 1);
-  return list.filter(isQuantityLine).length >= MIN_LIST_LENGTH && hasFoodMeasure(list) ? list : [];
+  // In a long page, such a run is a table of specifications unless steps follow it.
+  const isPlausible = isFollowedBySteps || lines.length <= MAX_CAPTION_LINE_COUNT;
+  const hasQuantities = list.filter(isQuantityLine).length >= MIN_LIST_LENGTH;
+  return isPlausible && hasQuantities && hasFoodMeasure(list) ? list : [];
 }
 
-export function hasFoodMeasure(ingredients: string[]): boolean {
+function hasFoodMeasure(ingredients: string[]): boolean {
   return ingredients.some((line) => MEASURE_PATTERN.test(line));
 }
 
@@ -116,6 +122,9 @@ export function parseLists(text: string): Lists {
   return {
     heading: listLines.size > 0 && otherLines[0] === lines[0] ? lines[0] : undefined,
     ingredients,
+    isRecipe:
+      hasFoodMeasure(ingredients) ||
+      (ingredients.length > 0 && stepLines.length > 0 && /\bingredients\b/i.test(text)),
     steps: stepLines.map((line) => STEP_PATTERN.exec(line)?.[3] ?? line),
     otherLines,
   };

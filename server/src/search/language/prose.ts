@@ -6,7 +6,7 @@ const HASHTAG_RUN_PATTERN = /(?<![\p{L}\p{N}&])(?:#\p{N}*\p{L}[\p{L}\p{M}\p{N}_]
 const EMOJI_RUN_PATTERN =
   /\s?(?:(?![©®™])\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|\u200d\p{Extended_Pictographic}|\ufe0f|\u20e3)+\s?/gu;
 const BULLET_PATTERN = /^[-–—•*·▪>]+\s*/;
-const FOOTNOTE_PATTERN = /\[(?:\d{1,3}|citation needed)\]/g;
+const FOOTNOTE_PATTERN = /\[(?:\d{1,3}|\?|citation needed|edit[ |\w]{0,20})\]/g;
 
 const GREETING_PATTERN =
   /^(?:(?:hi|hey|hello|yo|what['’]?s up|good (?:morning|evening))(?:,? (?:there|guys|everyone|everybody|all|y['’]?all|friends|folks|fam|besties|loves)\b[,.!]*|[,.!]+|$)|(?:okay|ok|alright|um|uh)\b[,.!]*(?: so\b,?)?)\s*/i;
@@ -23,7 +23,7 @@ const BOILERPLATE_PATTERN = new RegExp(
     String.raw`\btag (?:a friend|someone|your)\b|\bdouble tap\b|\bin the comments\b|\bcomment below\b|\bdm me\b`,
     String.raw`\bwelcome (?:back|to my)\b|\bthanks? (?:you )?for (?:watching|reading)\b|\bsee you (?:next|in the next)\b`,
     String.raw`\baffiliate links?\b|\bearn (?:a |an )?(?:small |affiliate )?commission\b|\bour newsletter\b`,
-    String.raw`\bjump to recipe\b|\badd to (?:cart|basket|bag)\b|\ball rights reserved\b|\bfree (?:shipping|delivery)\b`,
+    String.raw`\b(?:get|find) the best (?:deals?|prices?)\b|\bjump to recipe\b|\badd to (?:cart|basket|bag)\b|\ball rights reserved\b|\bfree (?:shipping|delivery)\b`,
   ].join('|'),
   'i',
 );

@@ -6,7 +6,7 @@ const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 const MIN_MISSPELLING_LENGTH = 6;
 
 /** Lists the strings at one transposition, insertion, deletion or substitution from `word`. */
-export function listSingleEdits(word: string): string[] {
+function listSingleEdits(word: string): string[] {
   const edits = new Set<string>();
   for (let index = 0; index <= word.length; index++) {
     const head = word.slice(0, index);
@@ -20,6 +20,15 @@ export function listSingleEdits(word: string): string[] {
   }
   edits.delete(word);
   return [...edits];
+}
+
+/** Lists the single edits of `word`, in the singular and in the plural. */
+export function listSpellingCandidates(word: string): string[] {
+  const edits = listSingleEdits(word);
+  if (word.length < MIN_MISSPELLING_LENGTH) return edits;
+  const plurals = edits.map((edit) => edit + (/(?:[sxo]|[cs]h)$/.test(edit) ? 'es' : 's'));
+  const singulars = edits.map((edit) => edit.replace(/s$/, ''));
+  return [...new Set([...edits, ...plurals, ...singulars])];
 }
 
 /** Whether the English sentence encoder can give `word` a meaning. */

@@ -29,7 +29,7 @@ export const STOP_WORDS: ReadonlySet<string> = new Set(
 export const FILLER_WORDS: ReadonlySet<string> = new Set(
   parseWords(`
     ago anything bookmark bookmarked bookmarks clip clips earlier everything find found hey insta
-    instagram link links looking maybe mention mentioned please post posted posts recently reel
+    instagram link links looking maybe mention mentioned please post posted posts recently recommend recommended explain explains explained talk talks talked reel
     reels remember remind said save saved saves saw say says search seen show somebody someone
     something somewhere stuff tell thing things think tiktok tiktoks tweet tweets twitter vid video
     videos watched website yesterday
@@ -54,7 +54,7 @@ export const CATEGORY_WORDS: Readonly<Partial<Record<Category, string[]>>> = {
   product: parseWords('product products shopping'),
   article: parseWords('article articles'),
   howto: parseWords('howto howtos tutorial tutorials'),
-  fitness: parseWords('fitness workout workouts exercise exercises'),
+  fitness: parseWords('fitness workout workouts exercise exercises training'),
 };
 
 /** Number words, unit abbreviations and irregular forms, which a stemmer does not unify. */

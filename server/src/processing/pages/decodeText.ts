@@ -8,9 +8,8 @@ const CHARSET_SCAN_BYTES = 16 * 1024;
 /** Decodes by byte order mark, header, then meta tag; without any, as UTF-8 or Windows-1252. */
 export function decodeText({ bytes, charset }: DocumentInput): string {
   const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  return decodeBuffer(buffer, {
-    transportLayerEncodingLabel: charset,
-    defaultEncoding: isUtf8(buffer) ? 'utf-8' : 'windows-1252',
-    maxBytes: CHARSET_SCAN_BYTES,
-  });
+  const fallback = isUtf8(buffer)
+    ? { defaultEncoding: 'utf-8' }
+    : { defaultEncoding: 'windows-1252', maxBytes: CHARSET_SCAN_BYTES };
+  return decodeBuffer(buffer, { transportLayerEncodingLabel: charset, ...fallback });
 }

@@ -31,6 +31,14 @@ function limitFields(fields: PageFields): PageFields {
   };
 }
 
+/** A parser process receives SIGKILL at its memory limit. */
+function isResourceLimitError(error: unknown): boolean {
+  return (
+    error instanceof TaskTimeoutError ||
+    (error instanceof Error && error.message.includes('SIGKILL'))
+  );
+}
+
 /** Parses documents in child processes and turns each failure into a `ProcessingError`. */
 export class DocumentParser {
   private readonly pool = new TaskPool<ParseTasks>({
@@ -46,8 +54,10 @@ export class DocumentParser {
     const page = await this.pool
       .run(format, input, { timeoutMs: PARSE_TIMEOUT_MS, signal })
       .catch((cause: unknown) => {
-        if (!(cause instanceof TaskTimeoutError)) throw cause;
-        throw new ProcessingError('too_large', `Parsing exceeds ${PARSE_TIMEOUT_MS} ms`, { cause });
+        if (!isResourceLimitError(cause)) throw cause;
+        throw new ProcessingError('too_large', 'Parsing exceeds its time or memory limit', {
+          cause,
+        });
       });
     switch (page.status) {
       case 'content':
@@ -58,6 +68,8 @@ export class DocumentParser {
         throw new ProcessingError('fetch_refused', `Response is a ${page.type} page`);
       case 'empty':
         throw new ProcessingError('no_content', `The ${format} document has no readable text`);
+      case 'oversized':
+        throw new ProcessingError('too_large', `The ${format} document exceeds a parsing limit`);
       case 'unreadable':
         throw new ProcessingError('unreadable_media', `The ${format} document cannot be opened`);
     }

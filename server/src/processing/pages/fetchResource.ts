@@ -30,10 +30,11 @@ async function detectFormat(mediaType: string, head: Buffer): Promise<Resource['
   if (isBinary && signatureType) return null;
 
   const startsWithHtml = /^\W*<(!doctype html|html|head|body)\b/i.test(headText);
-  if (startsWithHtml || HTML_MEDIA_TYPES.has(mediaType)) return 'html';
+  if (startsWithHtml) return 'html';
   if (mediaType === 'application/pdf') return 'pdf';
   if (mediaType.startsWith('video/')) return 'video';
   if (isBinary) return null;
+  if (HTML_MEDIA_TYPES.has(mediaType)) return 'html';
   if (TEXT_MEDIA_TYPE_PATTERN.test(mediaType)) return 'text';
   if (!GENERIC_MEDIA_TYPE_PATTERN.test(mediaType) || head.includes(0)) return null;
   return /^\s*</.test(headText) ? 'html' : 'text';

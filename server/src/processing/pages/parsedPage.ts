@@ -23,8 +23,7 @@ export type ParsedPage =
   | PageContent
   | { status: 'redirect'; url: string }
   | { status: 'interstitial'; type: InterstitialType }
-  | { status: 'empty' }
-  | { status: 'unreadable' };
+  | { status: 'empty' | 'oversized' | 'unreadable' };
 
 export interface DocumentInput {
   bytes: Uint8Array;

@@ -1,17 +1,17 @@
 import { decodeText } from '../decodeText.js';
 import type { DocumentInput, PageFields, ParsedPage } from '../parsedPage.js';
-import { readArticle } from './article.js';
-import { removeBoilerplate } from './boilerplate.js';
+import { readArticle } from './article/article.js';
+import { removeBoilerplate } from './article/boilerplate.js';
 import { detectInterstitial, readInterstitialSignals } from './interstitial.js';
 import { findVideoUrl, isVideoMainContent } from './mainVideo.js';
 import { listCoverUrls, readAuthor, readDescription, readTitle } from './metadata.js';
 import { buildPageText } from './pageText.js';
 import { isConsentNotice, isPlaceholder } from './placeholder.js';
-import { readProduct } from './product.js';
-import { SourcePage } from './sourcePage.js';
-import { listLines } from './structuredData.js';
-import { readStructuredRecipe } from './structuredRecipe.js';
-import { countCharacters, readBlocks } from './textBlocks.js';
+import { readProduct } from './product/product.js';
+import { SourcePage } from './dom/sourcePage.js';
+import { listLines } from './dom/structuredData.js';
+import { readStructuredRecipe } from './recipe/structuredRecipe.js';
+import { countCharacters, readBlocks } from './dom/textBlocks.js';
 
 /** A page with more text than this is worth saving even if it then refreshes to another URL. */
 const MAX_REDIRECT_PAGE_LENGTH = 300;
@@ -36,7 +36,10 @@ export function extractHtml(input: DocumentInput): ParsedPage {
   // From here on, the document no longer holds the whole page.
   const { hasConsentBanner } = removeBoilerplate(page.document.body);
   const pageBlocks = readBlocks(page.document.body);
-  const { blocks, byline } = readArticle(page.document, pageBlocks, title);
+  const { blocks, byline } = readArticle(page.document, pageBlocks, {
+    title,
+    isSupplementary: Boolean(structuredRecipe ?? product),
+  });
   const hasConsentNotice = isConsentNotice(blocks);
   const articleBlocks = hasConsentNotice || isPlaceholder(blocks) ? [] : blocks;
   const { pageText, categoryHint } = buildPageText({
@@ -69,5 +72,5 @@ export function extractHtml(input: DocumentInput): ParsedPage {
     return { status: 'content', fields: { ...fields, notice: 'metadata_only' }, coverUrls };
   }
   if (hasConsentBanner || hasConsentNotice) return { status: 'interstitial', type: 'consent' };
-  return { status: 'empty' };
+  return { status: page.isTruncated ? 'oversized' : 'empty' };
 }

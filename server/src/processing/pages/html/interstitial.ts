@@ -1,8 +1,8 @@
 import type { InterstitialType } from '../parsedPage.js';
 import { readDocumentTitle } from './metadata.js';
 import { isConsentText } from './placeholder.js';
-import type { SourcePage } from './sourcePage.js';
-import { countCharacters, type TextBlock } from './textBlocks.js';
+import type { SourcePage } from './dom/sourcePage.js';
+import { countCharacters, type TextBlock } from './dom/textBlocks.js';
 
 /** A page with more text than this is content, whatever its title or forms. */
 const MAX_INTERSTITIAL_LENGTH = 1_500;

@@ -1,5 +1,5 @@
-import type { SourcePage } from './sourcePage.js';
-import { listValues } from './structuredData.js';
+import type { SourcePage } from './dom/sourcePage.js';
+import { listValues } from './dom/structuredData.js';
 
 /** A page with more text than this is an article that embeds a clip. */
 const MAX_VIDEO_PAGE_TEXT_LENGTH = 700;

@@ -1,9 +1,12 @@
-import type { SourcePage } from './sourcePage.js';
-import { getText, isEntity, listLines, listValues } from './structuredData.js';
-import { collapseWhitespace, toComparisonKey } from './strings.js';
-import { readLines } from './textBlocks.js';
+import { truncateText } from '../../../text/truncateText.js';
+import type { SourcePage } from './dom/sourcePage.js';
+import { getText, isEntity, listLines, listValues } from './dom/structuredData.js';
+import { collapseWhitespace, toComparisonKey } from './dom/strings.js';
+import { readLines } from './dom/textBlocks.js';
 
 const TITLE_SEPARATOR_PATTERN = /(\s[-–—·•»/]\s|\s?[|｜]\s?|\s::\s)/;
+/** Bounds the comparisons of titles with headings, which are quadratic. */
+const MAX_TITLE_SOURCE_LENGTH = 1_000;
 const MIN_SITE_KEY_LENGTH = 3;
 const MIN_COVER_WIDTH_PX = 200;
 const MAX_COVER_COUNT = 3;
@@ -69,7 +72,9 @@ export function readTitle(page: SourcePage): string | undefined {
     getText(page.articleEntity?.headline),
     readDocumentTitle(page),
     ...headings,
-  ].flatMap((candidate) => (candidate ? [removeSiteName(candidate, siteKeys)] : []));
+  ].flatMap((candidate) =>
+    candidate ? [removeSiteName(truncateText(candidate, MAX_TITLE_SOURCE_LENGTH), siteKeys)] : [],
+  );
   const title = candidates.find((candidate) => !isSiteName(candidate, siteKeys)) ?? candidates[0];
   if (!title) return undefined;
 

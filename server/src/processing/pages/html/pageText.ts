@@ -1,12 +1,12 @@
 import { truncateText } from '../../../text/truncateText.js';
 import { MAX_PAGE_TEXT_LENGTH, type PageFields } from '../parsedPage.js';
-import { mergeRecipe } from './mergeRecipe.js';
-import { renderProduct, type Product } from './product.js';
-import { renderRecipe, type Recipe, type RecipeLine } from './recipe.js';
-import { isIngredientsHeading, isStepsHeading } from './recipeHeadings.js';
-import { toComparisonKey } from './strings.js';
-import { renderBlocks, type TextBlock } from './textBlocks.js';
-import { readVisibleRecipe, splitIntoLines } from './visibleRecipe.js';
+import { mergeRecipe } from './recipe/mergeRecipe.js';
+import { renderProduct, type Product } from './product/product.js';
+import { renderRecipe, type Recipe, type RecipeLine } from './recipe/recipe.js';
+import { isIngredientsHeading, isStepsHeading } from './recipe/recipeHeadings.js';
+import { toComparisonKey } from './dom/strings.js';
+import { renderBlocks, type TextBlock } from './dom/textBlocks.js';
+import { readVisibleRecipe, splitIntoLines } from './recipe/visibleRecipe.js';
 
 /** The story around a recipe and the reviews under a product must not bury the facts in search. */
 const MAX_REMAINDER_LENGTH = 10_000;

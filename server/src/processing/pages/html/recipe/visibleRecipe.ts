@@ -1,7 +1,7 @@
 import { toStep, type Recipe, type RecipeLine } from './recipe.js';
 import { isIngredientsHeading, isOtherSectionHeading, isStepsHeading } from './recipeHeadings.js';
-import { endsSentence, removeListMarker } from './strings.js';
-import type { TextBlock } from './textBlocks.js';
+import { endsSentence, removeListMarker } from '../dom/strings.js';
+import type { TextBlock } from '../dom/textBlocks.js';
 
 export const MAX_INGREDIENT_LENGTH = 200;
 
@@ -10,6 +10,7 @@ const MAX_SECTION_LINE_COUNT = 80;
 const MAX_GAP_LINE_COUNT = 15;
 const MIN_SENTENCE_WORD_COUNT = 7;
 const MIN_MEASURED_LINE_COUNT = 3;
+const MIN_AMOUNT_LINE_RATIO = 0.2;
 
 /** A small number that starts a line, or that ends a short one as in "Eggs: 3" and "卵 2個". */
 const AMOUNT_PATTERN = /^\p{N}{1,3}(?!\p{N})|^\P{N}{1,30}\p{N}{1,3}\P{N}{0,6}$/u;
@@ -42,7 +43,7 @@ const hasNumber = ({ text }: RecipeLine) => /\p{N}/u.test(text);
 
 /** Ingredient lists state quantities; a cosmetic's ingredients and a blog's notes on them do not. */
 export function hasQuantities(lines: RecipeLine[]): boolean {
-  return lines.filter(hasNumber).length >= Math.max(2, lines.length / 4);
+  return lines.filter(hasNumber).length >= Math.max(2, lines.length * MIN_AMOUNT_LINE_RATIO);
 }
 
 export function toIngredients(lines: TextBlock[]): RecipeLine[] {
@@ -112,7 +113,7 @@ function readRecipeAt(lines: TextBlock[], startIndex: number): Recipe | undefine
   const amountCount = ingredients.filter(
     ({ text }) => AMOUNT_PATTERN.test(text) || MEASURE_PATTERN.test(text),
   ).length;
-  if (amountCount < Math.max(2, ingredients.length / 4)) return undefined;
+  if (amountCount < Math.max(2, ingredients.length * MIN_AMOUNT_LINE_RATIO)) return undefined;
   const steps = findSteps(lines, startIndex, startIndex + section.length);
   return steps.length > 0 ? { ingredients, steps, facts: [] } : undefined;
 }

@@ -1,25 +1,32 @@
-import { getNameWords } from './boilerplate.js';
-import { collapseWhitespace } from './strings.js';
-import { isElement } from './textBlocks.js';
+import { getNameWords } from '../dom/nameWords.js';
+import { collapseWhitespace, endsSentence } from '../dom/strings.js';
+import { isElement } from '../dom/textBlocks.js';
 
 /** A price further from the product's heading than this belongs to another product. */
 const MAX_HEADING_DISTANCE = 400;
 const MAX_PRICE_LABEL_LENGTH = 60;
-const MIN_PROSE_LENGTH = 250;
+const MIN_PROSE_LENGTH = 400;
 
 const CURRENCY_CODES = Intl.supportedValuesOf('currency').join('|');
 const CURRENCY = `(?:[A-Z]{0,2}\\p{Sc}|(?<!\\p{L})(?:${CURRENCY_CODES}|[kK][rn]|Rs|zł|Kč|Ft|lei|TL|руб|грн|лв)(?!\\p{L})\\.?|[円元원])`;
 const AMOUNT = '(?:\\d{1,3}(?: \\d{3})+|\\d+)(?:[.,’]\\d+)*';
 const PRICE_PATTERN = new RegExp(`${CURRENCY} ?${AMOUNT}|${AMOUNT} ?${CURRENCY}`, 'u');
+const DECIMAL_POINT_CURRENCY_PATTERN = /^(USD|GBP|CAD|AUD|NZD|CHF|INR|KWD|BHD|OMR|JOD)$/i;
 const PRICE_NAME_PATTERN = /price|preis|prix|precio|prezzo|preco|prijs/;
 const BUY_NAME_PATTERN = /\b(add ?(to)? ?(cart|basket|bag)|buy ?(btn|button|box|now))\b/;
 const OTHER_PRICE_NAME_PATTERN =
   /\b((price)?old(price)?|was|before|compare|strike\w*|rrp|msrp|original|previous|saving|save|shipping|delivery|related|minicart)\b/;
 
-/** Reads "1,299.00", "1.299,00" and "1299". One separator before three digits groups thousands. */
-export function parseAmount(text: string | undefined): number | undefined {
+/**
+ * Reads "1,299.00", "1.299,00" and "1299". "12.500" is ambiguous: its point groups thousands
+ * unless `currency` is written with a decimal point.
+ */
+export function parseAmount(text: string | undefined, currency = ''): number | undefined {
   const digits = /\d[\d.,’' ]*/.exec(text ?? '')?.[0].replace(/[’' ]|[.,]\s*$/g, '');
   if (!digits) return undefined;
+  const hasDecimalPoint =
+    DECIMAL_POINT_CURRENCY_PATTERN.test(currency) || /^(0|\d{4,})\./.test(digits);
+  if (hasDecimalPoint && /^\d+\.\d+$/.test(digits)) return Number(digits) || undefined;
   const [, integerPart = digits, fractionPart = ''] =
     /^(.*)[.,](\d{1,2}|\d{4,})$/.exec(digits) ?? [];
   return Number(`${integerPart.replace(/\D/g, '')}.${fractionPart}`) || undefined;
@@ -72,6 +79,16 @@ function listNearbyElements(heading: Element): Element[] {
   });
 }
 
+/** Returns the index of the paragraph at which `elements` amount to prose, or -1. */
+function findProseIndex(elements: Element[]): number {
+  let length = 0;
+  return elements.findIndex((element) => {
+    const text = element.localName === 'p' ? collapseWhitespace(element.textContent) : '';
+    if (endsSentence(text)) length += text.length;
+    return length > MIN_PROSE_LENGTH;
+  });
+}
+
 /**
  * Returns the first current price after `heading`, in the page's own notation. On a page with no
  * other sign of a shop, only an element named as a price and placed before any prose counts.
@@ -83,9 +100,7 @@ export function findVisiblePrice(
   const elements = listNearbyElements(heading);
   const isShop =
     isDeclaredProduct || elements.some((element) => BUY_NAME_PATTERN.test(getNameWords(element)));
-  const proseIndex = elements.findIndex(
-    (element) => element.localName === 'p' && element.textContent.trim().length > MIN_PROSE_LENGTH,
-  );
+  const proseIndex = findProseIndex(elements);
   const namedElements = elements
     .slice(0, isDeclaredProduct || proseIndex < 0 ? undefined : proseIndex)
     .filter((element) => PRICE_NAME_PATTERN.test(getNameWords(element)));

@@ -1,7 +1,7 @@
 import { toStep, type Recipe, type RecipeLine } from './recipe.js';
-import type { SourcePage } from './sourcePage.js';
-import { removeListMarker, toComparisonKey } from './strings.js';
-import { getText, isEntity, listLines, listValues, type Entity } from './structuredData.js';
+import type { SourcePage } from '../dom/sourcePage.js';
+import { removeListMarker, toComparisonKey } from '../dom/strings.js';
+import { getText, isEntity, listLines, listValues, type Entity } from '../dom/structuredData.js';
 
 const MAX_SECTION_DEPTH = 4;
 const DURATION_PATTERN =

@@ -1,5 +1,6 @@
 import { parseHTML } from 'linkedom';
 import { defaultTreeAdapter, parse, type DefaultTreeAdapterTypes } from 'parse5';
+import { pruneTree } from './pruneTree.js';
 
 /** parse5 needs about 40 bytes of memory per character. */
 const MAX_MARKUP_LENGTH = 4_000_000;
@@ -9,25 +10,30 @@ const MAX_PARSE_DEPTH = 2_000;
 /** Readability's time grows with the cube of the depth. Deeper elements become siblings. */
 const MAX_DOM_DEPTH = 64;
 
-const OMITTED_TAG_NAMES = new Set(['svg', 'style', 'template', 'select', 'textarea', 'noframes']);
 const COPIED_ATTRIBUTE_PATTERN =
   /^(id|class|role|href|src|data-src|rel|name|property|content|value|type|start|width|poster|hidden|controls|autoplay|loop|datetime|http-equiv|colspan|item\w+|aria-(hidden|modal))$/;
 const HIDDEN_STYLE_PATTERN = /display\s*:\s*none|visibility\s*:\s*hidden/i;
 
 const NON_CONTENT_PATTERN =
-  /<!--(?:-?>|[^]*?(?:--!?>|$))|<(script|style)(?=[\s>])([^>]*)(?<!\/)>[^]*?(?:<\/\1\s*>|$)|;base64,[\w+/=]+/gi;
+  /<!--(?:-?>|[^]*?(?:--!?>|$))|<(script|style)(?=[\s>])([^<>]*)(?<!\/)>[^]*?(?:<\/\1\s*>|$)|;base64,[\w+/=]+/gi;
+
+const LONG_TAG_PATTERN = /<[a-z][^<>]{80}[^<>]*/g;
+const UNUSED_ATTRIBUTE_PATTERN =
+  /\s(?:data-(?!src=)[\w-]+|on[a-z]+|srcset|sizes|alt|title|aria-label|d|points)="[^"]*"(?=[\s/]|$)/g;
 
 class ParseLimitError extends Error {}
 
-/** Drops comments, styles, code and data URIs, which are most of a page's bytes. */
+/** Drops comments, styles, code, data URIs and unused attributes: most of a page's bytes. */
 function stripNonContent(html: string): string {
-  return html.replace(NON_CONTENT_PATTERN, (match, _tagName, attributes?: string) =>
-    attributes?.toLowerCase().includes('ld+json') ? match : '',
-  );
+  return html
+    .replace(NON_CONTENT_PATTERN, (match, _tagName, attributes?: string) =>
+      attributes?.toLowerCase().includes('ld+json') ? match : '',
+    )
+    .replace(LONG_TAG_PATTERN, (tag) => tag.replace(UNUSED_ATTRIBUTE_PATTERN, ''));
 }
 
 /** Parses as a browser does. At a limit it returns the part that is already parsed. */
-function parseWithinLimits(html: string): DefaultTreeAdapterTypes.Document {
+function parseWithinLimits(html: string) {
   const tree = defaultTreeAdapter.createDocument();
   let depth = 0;
   let elementCount = 0;
@@ -49,8 +55,9 @@ function parseWithinLimits(html: string): DefaultTreeAdapterTypes.Document {
     parse(html.slice(0, MAX_MARKUP_LENGTH), { treeAdapter, scriptingEnabled: false });
   } catch (error) {
     if (!(error instanceof ParseLimitError)) throw error;
+    return { tree, isTruncated: true };
   }
-  return tree;
+  return { tree, isTruncated: html.length > MAX_MARKUP_LENGTH };
 }
 
 function copyElement(source: DefaultTreeAdapterTypes.Element, document: Document): Element {
@@ -67,7 +74,7 @@ function copyChildren(source: DefaultTreeAdapterTypes.Element, target: Element, 
   for (const child of source.childNodes) {
     if (defaultTreeAdapter.isTextNode(child)) {
       target.appendChild(document.createTextNode(child.value));
-    } else if (defaultTreeAdapter.isElementNode(child) && !OMITTED_TAG_NAMES.has(child.tagName)) {
+    } else if (defaultTreeAdapter.isElementNode(child)) {
       const element = target.appendChild(copyElement(child, document));
       const isLeaf = !child.childNodes.some((node) => defaultTreeAdapter.isElementNode(node));
       copyChildren(child, depth < MAX_DOM_DEPTH || isLeaf ? element : target, depth + 1);
@@ -79,10 +86,13 @@ function copyChildren(source: DefaultTreeAdapterTypes.Element, target: Element, 
  * Builds a bounded DOM. parse5 repairs the markup, because linkedom's own parser does not; linkedom
  * holds the result, because it is several times faster than jsdom.
  */
-export function parseHtml(html: string): Document {
+export function parseHtml(html: string): { document: Document; isTruncated: boolean } {
   const { document } = parseHTML('<!doctype html><html></html>');
-  const tree = parseWithinLimits(stripNonContent(html).replaceAll('\0', ''));
+  const { tree, isTruncated } = parseWithinLimits(stripNonContent(html).replaceAll('\0', ''));
   const root = tree.childNodes.find((node) => defaultTreeAdapter.isElementNode(node));
-  if (root) copyChildren(root, document.documentElement, 0);
-  return document;
+  if (root) {
+    pruneTree(root);
+    copyChildren(root, document.documentElement, 0);
+  }
+  return { document, isTruncated };
 }

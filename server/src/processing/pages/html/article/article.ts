@@ -1,11 +1,19 @@
 import { Readability } from '@mozilla/readability';
 import { removeClutter } from './clutter.js';
-import { countCharacters, readBlocks, type TextBlock } from './textBlocks.js';
+import { countCharacters, readBlocks, type TextBlock } from '../dom/textBlocks.js';
 
 const MAX_LINK_DENSITY = 0.5;
 const MIN_ARTICLE_LENGTH = 200;
+/** Below this length, Readability runs again with looser rules. Its default is 500. */
+const MIN_SUPPLEMENT_LENGTH = 100;
 const MIN_PROSE_BLOCK_LENGTH = 80;
 const MIN_MISSED_PROSE_LENGTH = 600;
+
+interface ArticleOptions {
+  title: string | undefined;
+  /** True when the text only follows a recipe or a product, so that a short one is plausible. */
+  isSupplementary: boolean;
+}
 
 export interface Article {
   blocks: TextBlock[];
@@ -32,8 +40,14 @@ function listBlocksAfterTitle(pageBlocks: TextBlock[], title: string): TextBlock
  * Finds the main text among `pageBlocks`, which are the blocks of the whole `document`.
  * Readability changes `document`, so this must be its last reader.
  */
-export function readArticle(document: Document, pageBlocks: TextBlock[], title = ''): Article {
+export function readArticle(
+  document: Document,
+  pageBlocks: TextBlock[],
+  { title = '', isSupplementary }: ArticleOptions,
+): Article {
+  const charThreshold = isSupplementary ? MIN_SUPPLEMENT_LENGTH : undefined;
   const article = new Readability(document, {
+    charThreshold,
     disableJSONLD: true,
     serializer: readBlocks,
   }).parse();

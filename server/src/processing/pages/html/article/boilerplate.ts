@@ -1,30 +1,22 @@
-import { isConsentText } from './placeholder.js';
+import { getNameWords } from '../dom/nameWords.js';
+import { isConsentText } from '../placeholder.js';
 
 /** A `<noscript>` with less text is a warning; with more, it is the page for script-less clients. */
 const MIN_NOSCRIPT_CONTENT_LENGTH = 500;
 /** An element with more of the page's paragraph text than this is a wrapper, whatever its name. */
 const MAX_BOILERPLATE_TEXT_RATIO = 0.4;
 
+/** With less paragraph text than this outside its comments, a page is a discussion. */
+const MIN_COMMENTED_TEXT_LENGTH = 500;
+
 const BOILERPLATE_TAG_PATTERN = /^(nav|footer|figcaption|dialog|button|script|iframe)$/;
 const BOILERPLATE_ROLE_PATTERN = /^(navigation|search|dialog|alertdialog|contentinfo|menu)$/;
+const COMMENTS_SELECTOR =
+  '#comments, .comments, .comments-area, .comments-section, .comment-list, .commentlist';
 const CONSENT_NAME_PATTERN = /cookie|consent|gdpr|onetrust|didomi|\bcmp\b|privacy/;
 /** Words of class names and ids, which are English on sites of every language. */
 const BOILERPLATE_NAME_PATTERN =
-  /\b(caption|credits?|share|sharing|sharedaddy|newsletter|related|breadcrumbs?|advert|advertisement|sr only|screen reader text|visually ?hidden|skip link|editsection|author (bio|box|info)|comments? (area|list|section|form|respond)|commentlist)\b/;
-
-/** Returns the words of an element's class names and id, in lower case. */
-export function getNameWords(element: Element): string {
-  // The id of a heading or a section is usually its title, such as "sharing-a-kitchen".
-  const isTitled =
-    /^(h\d|section)$/.test(element.localName) ||
-    /^H\d$/.test(element.firstElementChild?.tagName ?? '');
-  const names = `${element.getAttribute('class') ?? ''} ${isTitled ? '' : element.id}`;
-  return names
-    .replace(/\b(tag|category)-\S+/g, '')
-    .replace(/([a-z])([A-Z])/g, '$1 $2')
-    .replace(/[-_]+/g, ' ')
-    .toLowerCase();
-}
+  /\b(caption|credits?|share|sharing|sharedaddy|newsletter|related|breadcrumbs?|advert|advertisement|sr only|screen reader text|visually ?hidden|skip link|editsection|author (bio|box|info)|comment (form|respond))\b/;
 
 function countParagraphCharacters(root: Element): number {
   const paragraphs = root.localName === 'p' ? [root] : [...root.querySelectorAll('p')];
@@ -39,8 +31,26 @@ function isConsentBanner(element: Element, nameWords: string): boolean {
   );
 }
 
+/** Comments can be longer than the article that they follow. */
+function removeComments(body: Element): void {
+  const sections = [...body.querySelectorAll(COMMENTS_SELECTOR)].filter(
+    (section) => !section.querySelector('h1') && !section.parentElement?.closest(COMMENTS_SELECTOR),
+  );
+  const commentLength = sections.reduce(
+    (sum, section) => sum + countParagraphCharacters(section),
+    0,
+  );
+  if (
+    commentLength === 0 ||
+    countParagraphCharacters(body) - commentLength < MIN_COMMENTED_TEXT_LENGTH
+  )
+    return;
+  for (const section of sections) section.remove();
+}
+
 /** Removes the parts of `body` that Readability would otherwise mistake for content. */
 export function removeBoilerplate(body: Element): { hasConsentBanner: boolean } {
+  removeComments(body);
   let hasConsentBanner = false;
   const maxParagraphLength = countParagraphCharacters(body) * MAX_BOILERPLATE_TEXT_RATIO;
 

@@ -1,8 +1,8 @@
 import { findVisiblePrice, formatPrice, parseAmount } from './price.js';
-import type { SourcePage } from './sourcePage.js';
-import { getText, isEntity, listLines, listValues, type Entity } from './structuredData.js';
-import { toComparisonKey } from './strings.js';
-import { readLines } from './textBlocks.js';
+import type { SourcePage } from '../dom/sourcePage.js';
+import { getText, isEntity, listLines, listValues, type Entity } from '../dom/structuredData.js';
+import { toComparisonKey } from '../dom/strings.js';
+import { readLines } from '../dom/textBlocks.js';
 
 export interface Product {
   name: string;
@@ -38,7 +38,7 @@ function listOffers(product: Entity): Entity[] {
 function readOfferPrice(offer: Entity): string | undefined {
   const currency = getText(offer.priceCurrency);
   const [price, lowPrice, highPrice] = [offer.price, offer.lowPrice, offer.highPrice].map((value) =>
-    parseAmount(getText(value)),
+    parseAmount(getText(value), currency),
   );
   const isRange = !price && highPrice !== lowPrice;
   const amounts = isRange ? [lowPrice, highPrice] : [price ?? lowPrice];
@@ -47,8 +47,8 @@ function readOfferPrice(offer: Entity): string | undefined {
 
 function readMetaPrice(page: SourcePage): string | undefined {
   const names = ['product:sale_price', 'product:price', 'og:price'];
-  const amount = parseAmount(page.getMetaValue(...names.map((name) => `${name}:amount`)));
   const currency = page.getMetaValue(...names.map((name) => `${name}:currency`));
+  const amount = parseAmount(page.getMetaValue(...names.map((name) => `${name}:amount`)), currency);
   return amount ? formatPrice(amount, currency) : undefined;
 }
 

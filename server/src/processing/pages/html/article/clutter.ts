@@ -1,5 +1,6 @@
-import { endsSentence, toComparisonKey } from './strings.js';
-import { countCharacters, type TextBlock } from './textBlocks.js';
+import { isConsentText } from '../placeholder.js';
+import { endsSentence, toComparisonKey } from '../dom/strings.js';
+import { countCharacters, type TextBlock } from '../dom/textBlocks.js';
 
 const MAX_LABEL_LENGTH = 40;
 const MAX_DATELINE_LENGTH = 80;
@@ -7,6 +8,7 @@ const MAX_PROMOTION_LENGTH = 200;
 const MIN_LINK_LINE_DENSITY = 0.7;
 /** The title and the dateline are among this many leading blocks. */
 const HEADER_BLOCK_COUNT = 6;
+const NOTICE_BLOCK_COUNT = 2;
 /** When the rules match more of the text than this, such lines are the page's content. */
 const MAX_CLUTTER_RATIO = 0.3;
 
@@ -59,7 +61,15 @@ export function removeClutter(blocks: TextBlock[], title: string): TextBlock[] {
     index < HEADER_BLOCK_COUNT && (toComparisonKey(block.text) === titleKey || isDateline(block));
   const minLength = countCharacters(blocks) * (1 - MAX_CLUTTER_RATIO);
 
-  const body = blocks.filter((block, index) => !isHeader(block, index) && !isInterruption(block));
+  // An article about cookies quotes notices in its body; a real notice is at one of its ends.
+  const isNotice = ({ text }: TextBlock, index: number) =>
+    Math.min(index, blocks.length - 1 - index) < NOTICE_BLOCK_COUNT &&
+    !/cookie|privacy/i.test(title) &&
+    isConsentText(text);
+
+  const body = blocks.filter(
+    (block, index) => !isHeader(block, index) && !isNotice(block, index) && !isInterruption(block),
+  );
   const candidates = [removeTrailingLinks(body), body];
   return candidates.find((candidate) => countCharacters(candidate) >= minLength) ?? blocks;
 }

@@ -10,7 +10,7 @@ const MAX_DECODE_COUNT = 2;
 export function splitMarkupLines(value: string): string[] {
   let text = value;
   for (let count = 0; count < MAX_DECODE_COUNT && MARKUP_PATTERN.test(text); count++) {
-    text = readLines(parseHtml(`<body>${text.replaceAll('\n', '<br>')}`).body).join('\n');
+    text = readLines(parseHtml(`<body>${text.replaceAll('\n', '<br>')}`).document.body).join('\n');
   }
   return text
     .split(/[\r\n]/)

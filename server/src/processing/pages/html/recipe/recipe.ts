@@ -1,4 +1,4 @@
-import { removeListMarker } from './strings.js';
+import { removeListMarker } from '../dom/strings.js';
 
 /** An ingredient or a step, or the heading of a group of them. */
 export interface RecipeLine {

@@ -7,6 +7,8 @@ const ARTICLE_TYPE_PATTERN = /(Article|Posting)$/;
 /** A parsed HTML page with indexes of its meta tags and structured data. */
 export class SourcePage {
   readonly document: Document;
+  /** True when the markup exceeds a parsing limit, so that `document` holds only its start. */
+  readonly isTruncated: boolean;
   private readonly entities: Entity[];
   private readonly metaValues = new Map<string, string>();
   private readonly baseUrl: string;
@@ -15,7 +17,7 @@ export class SourcePage {
     html: string,
     readonly url: string,
   ) {
-    this.document = parseHtml(html);
+    ({ document: this.document, isTruncated: this.isTruncated } = parseHtml(html));
     this.entities = readEntities(this.document);
     const baseHref = this.document.querySelector('base[href]')?.getAttribute('href');
     this.baseUrl = URL.parse(baseHref ?? '', url)?.href ?? url;

@@ -1,4 +1,4 @@
-import type { TextBlock } from './textBlocks.js';
+import type { TextBlock } from '../dom/textBlocks.js';
 
 const MAX_HEADING_LENGTH = 40;
 

@@ -15,6 +15,9 @@ CREATE INDEX items_search_tsv_idx ON items USING gin (owner_id, search_tsv)
   WITH (fastupdate = off);
 CREATE INDEX items_search_words_idx ON items USING gin (owner_id, search_words)
   WITH (fastupdate = off);
+-- Lets the item count, the mean length and the nearest signs come from an index-only scan.
+CREATE INDEX items_search_scope_idx ON items (owner_id)
+  INCLUDE (id, category, status, word_count, embedding_signs);
 
 -- The quoted parts of an answer, one per source, so that deleting an item deletes its quotation.
 -- questions.answer holds only the words that quote no item.

@@ -1,4 +1,5 @@
 import { truncateText } from '../text/truncateText.js';
+import { splitLines } from './language/sentences.js';
 import { toLexeme, tokenizeWithVariants, type Token } from './language/tokenize.js';
 import type { ItemWithText } from './searchQueries.js';
 import type { Snippet } from './searchSchemas.js';
@@ -33,18 +34,28 @@ function* findMatches(text: string, lexemes: ReadonlySet<string>): Generator<Tok
   }
 }
 
-/** Cuts at spaces where the text has them, and shows line breaks as dots. */
-function cutExcerpt(text: string, matchStart: number): string {
+/** Starts at a line or a sentence where one is near, and else at a word. */
+function cutHead(text: string, matchStart: number): string {
   const context = text.slice(Math.max(0, matchStart - LEADING_CONTEXT_LENGTH), matchStart);
-  const isHeadCut = matchStart > LEADING_CONTEXT_LENGTH;
-  const head = isHeadCut ? ELLIPSIS + context.replace(/^\S*\s*/, '') : context;
-  const body = truncateText(text.slice(matchStart), SNIPPET_LENGTH - head.length);
-  const isTailCut = matchStart + body.length < text.length;
-  const tail = isTailCut ? body.replace(/\s+\S{0,20}$/, '') + ELLIPSIS : body;
-  return (head + tail)
-    .trim()
-    .replace(/\s*\n\s*(?:[-*•] )?/g, ' · ')
-    .replace(/^(…?)[-*•] /, '$1');
+  const sentenceStart = /(?:\n|\D[.!?] )(?!.*(?:\n|\D[.!?] ))(.*)$/s.exec(context)?.[1];
+  if (sentenceStart !== undefined) return sentenceStart;
+  return matchStart > LEADING_CONTEXT_LENGTH ? ELLIPSIS + context.replace(/^\S*\s*/, '') : context;
+}
+
+/** Ends at a line where one is near, and else at a word. */
+function cutTail(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  const body = truncateText(text, maxLength);
+  return /^(.+)\n.{0,30}$/s.exec(body)?.[1] ?? body.replace(/\s+\S{0,20}$/, '') + ELLIPSIS;
+}
+
+/** Shows line breaks as dots, without the bullets of a list. */
+function cutExcerpt(text: string, matchStart: number): string {
+  const head = cutHead(text, matchStart);
+  const excerpt = head + cutTail(text.slice(matchStart), SNIPPET_LENGTH - head.length);
+  return splitLines(excerpt.toWellFormed())
+    .map((line) => line.replace(/^[-*•] /, ''))
+    .join(' · ');
 }
 
 function listHighlights(text: string, lexemes: ReadonlySet<string>): Snippet['highlights'] {

@@ -4,7 +4,8 @@ import { isEnglishWord, splitCompound } from './language/dictionary.js';
 import { listSpellingCandidates } from './language/spelling.js';
 import { isLatinWord, toLexeme } from './language/tokenize.js';
 import { createTerm, type QueryTerm } from './parseQuery.js';
-import { findWords, type SearchScope } from './searchQueries.js';
+import type { SearchScope } from './searchScope.js';
+import { findExistingWords, findWordsByPrefix } from './wordQueries.js';
 
 const MAX_ALTERNATIVE_COUNT = 30;
 /** A longer word counts for less when the typed word is a whole word too: `car`, `carbonara`. */
@@ -37,7 +38,7 @@ export async function completeTerm(
   otherLexemes: string[],
 ): Promise<QueryTerm> {
   if (!/^\p{L}/u.test(term.word)) return term;
-  const words = await findWords(db, scope, { prefix: term.word, preferredLexemes: otherLexemes });
+  const words = await findWordsByPrefix(db, scope, term.word, otherLexemes);
   if (words.length === 0) return term;
   if (term.word.length < MIN_WHOLE_WORD_LENGTH)
     return addAlternatives(term, words, WEIGHTS.completion);
@@ -59,10 +60,10 @@ async function findCorrections(db: Database, scope: SearchScope, word: string): 
   const minLength = isEnglish ? MIN_CORRECTED_ENGLISH_LENGTH : MIN_CORRECTED_LENGTH;
   if (!isLatinWord(word) || word.length < minLength || word.length > MAX_CORRECTED_LENGTH)
     return [];
-  const singleEdits = await findWords(db, scope, { words: listSpellingCandidates(word) });
+  const singleEdits = await findExistingWords(db, scope, listSpellingCandidates(word));
   if (singleEdits.length > 0 || isEnglish || word.length < MIN_DOUBLE_EDIT_LENGTH)
     return singleEdits;
-  const words = await findWords(db, scope, { prefix: word.slice(0, DOUBLE_EDIT_PREFIX_LENGTH) });
+  const words = await findWordsByPrefix(db, scope, word.slice(0, DOUBLE_EDIT_PREFIX_LENGTH));
   return words.filter((candidate) => distance(word, candidate) <= 2);
 }
 
@@ -83,11 +84,11 @@ export async function correctTerm(
   const root = toLexeme(term.word);
   const derivedWords =
     root.length >= MIN_ROOT_LENGTH && isEnglishWord(term.word)
-      ? await findWords(db, scope, { prefix: root })
+      ? await findWordsByPrefix(db, scope, root)
       : [];
   if (derivedWords.length > 0) return [addAlternatives(term, derivedWords, WEIGHTS.guess)];
   const parts = splitCompound(term.word);
-  const knownParts = parts.length > 0 ? await findWords(db, scope, { words: parts }) : [];
+  const knownParts = parts.length > 0 ? await findExistingWords(db, scope, parts) : [];
   const isCompound = parts.length > 0 && parts.every((part) => knownParts.includes(part));
   return isCompound ? parts.map((part) => createTerm(part, term.importance)) : [term];
 }

@@ -10,9 +10,9 @@ import {
   findCandidates,
   findTextMatches,
   getCorpusStatistics,
-  type SearchScope,
   type TextMatch,
 } from './searchQueries.js';
+import type { SearchScope } from './searchScope.js';
 import type { TextEmbedder } from './textEmbedder.js';
 
 /** This many best items by text, and as many by meaning, receive a full score. */

@@ -3,7 +3,8 @@ import { buildSnippet } from './buildSnippet.js';
 import { listLexemes, parseQuery } from './parseQuery.js';
 import type { RankedItem } from './rankCandidates.js';
 import { retrieveItems, type RetrievalServices } from './retrieveItems.js';
-import { listItemsWithText, type SearchScope } from './searchQueries.js';
+import { listItemsWithText } from './searchQueries.js';
+import type { SearchScope } from './searchScope.js';
 import type { SearchResult } from './searchSchemas.js';
 
 const MAX_TEXT_RESULT_COUNT = 40;

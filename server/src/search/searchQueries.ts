@@ -2,34 +2,11 @@ import type { Database } from '../db/pool.js';
 import { queryRow, queryRows } from '../db/query.js';
 import type { Category } from '../items/itemEnums.js';
 import { ITEM_SUMMARY_COLUMNS, type ItemSummaryRow } from '../items/itemRows.js';
-import { quoteLexeme } from './searchIndex.js';
+import { buildAnyQuery, listScopeValues, SCOPED_ITEMS, type SearchScope } from './searchScope.js';
 import { encodeSigns } from './vectors.js';
 
-/** Words are read from this many of the items that contain one. */
-const MAX_WORD_SOURCE_COUNT = 200;
 /** More than an hour of speech. Snippets and answers come from this much of each field. */
 const MAX_FIELD_LENGTH = 100_000;
-
-export interface SearchScope {
-  userId: string;
-  category?: Category;
-  isReadyOnly?: boolean;
-}
-
-/** The items of a scope, whose values are the parameters $1 to $3. */
-const SCOPED_ITEMS = `(
-  SELECT * FROM visible_items($1)
-  WHERE ($2::item_category IS NULL OR category = $2) AND (NOT $3 OR status = 'ready')
-) AS items`;
-
-function listScopeValues({ userId, category, isReadyOnly = false }: SearchScope): unknown[] {
-  return [userId, category, isReadyOnly];
-}
-
-/** Returns a tsquery literal, or null, which matches nothing, for no lexemes. */
-function buildAnyQuery(lexemes: string[]): string | null {
-  return lexemes.map(quoteLexeme).join('|') || null;
-}
 
 export interface CorpusStatistics {
   itemCount: number;
@@ -71,46 +48,6 @@ export function findTextMatches(
      WHERE search_tsv @@ $5::tsquery OR (cardinality($6::item_category[]) > 0 AND category = ANY($6))`,
     [...listScopeValues(scope), lexemes, buildAnyQuery(lexemes), categories],
   );
-}
-
-interface WordFilter {
-  words?: string[];
-  prefix?: string;
-  /** The words of items that contain one of these come first. */
-  preferredLexemes?: string[];
-}
-
-/** Lists the scope's words that equal one of `words` or start with `prefix`, commonest first. */
-export async function findWords(
-  db: Database,
-  scope: SearchScope,
-  { words = [], prefix, preferredLexemes = [] }: WordFilter,
-): Promise<string[]> {
-  const operands = [...words.map(quoteLexeme), ...(prefix ? [`${quoteLexeme(prefix)}:*`] : [])];
-  const rows = await queryRows<{ word: string }>(
-    db,
-    `WITH sources AS (
-       SELECT search_words, id IN (SELECT id FROM ${SCOPED_ITEMS} WHERE search_tsv @@ $8::tsquery) AS is_preferred
-       FROM ${SCOPED_ITEMS}
-       WHERE search_words @@ $4::tsquery
-       ORDER BY is_preferred DESC, word_count
-       LIMIT $5
-     )
-     SELECT word
-     FROM sources, unnest(tsvector_to_array(search_words)) AS word
-     WHERE word = ANY($6) OR starts_with(word, $7)
-     GROUP BY word
-     ORDER BY bool_or(is_preferred) DESC, count(*) DESC, word`,
-    [
-      ...listScopeValues(scope),
-      operands.join('|'),
-      MAX_WORD_SOURCE_COUNT,
-      words,
-      prefix,
-      buildAnyQuery(preferredLexemes),
-    ],
-  );
-  return rows.map((row) => row.word);
 }
 
 export interface Candidate {

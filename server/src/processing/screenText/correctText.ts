@@ -1,17 +1,31 @@
+import { UNKNOWN_GLYPH } from './glyphClasses.js';
+
+/** Looks ahead for a unit that is commonly measured in fractions. */
+const BEFORE_UNIT = String.raw`(?= ?(?:cups?|tsp|tbsp|teaspoons?|tablespoons?|lbs?|oz|inch(?:es)?)\b)`;
+
 /** Each rule repairs a confusion between glyphs that look alike, or a space that the model drops. */
 const CORRECTIONS: [pattern: RegExp, replacement: string][] = [
   [/\s+/g, ' '],
   [/^ | $/g, ''],
-  // "1.Boil" and "Step1:Boil"
-  [/^(step) ?(\d+) ?([:.]) ?(?=\S)/i, '$1 $2$3 '],
+  // "1.Boil", "Step1:Boil" and "salt,pepper"
   [/^(\d{1,2}[.)])(?=\p{L})/u, '$1 '],
+  [/^(step) ?(\d+) ?([:.]) ?(?=\S)/i, '$1 $2$3 '],
   [/(\p{L}[,:])(?=\p{L})/gu, '$1 '],
-  // "2 Ib" and "250 mI"
-  [/(?<=[\d½¼¾⅓⅔] ?)[I|]b(s?)\b/g, 'lb$1'],
-  [/(?<=\d ?)m[I|](?!\w)/g, 'ml'],
+  // "2lemons", "Add½cup" and "Only£5"
+  [/(?<=(?:^| )\d+)(?=\p{Ll}{5})/gu, ' '],
+  [/(?<=\p{No}|\[\?\])(?=\p{L})|(?<=\p{L})(?=[\p{No}€£]|\[\?\])/gu, ' '],
+  // "2 Ib", "2 1b" and "250 mI"
+  [/(?<=[\p{N}\]] )1b(s?)\b/gu, 'lb$1'],
+  [/(?<=\p{No})1b(s?)\b/gu, ' lb$1'],
+  [/(?<=[\p{N}\]] ?)[I|]b(s?)\b/gu, 'lb$1'],
+  [/(?<=\p{N} ?)m[I|](?!\w)/gu, 'ml'],
   // "18O°C" and "8 0z"
-  [/(?<=\d)[Oo](?=[\d°%]|[Oo]+[\d°%])/g, '0'],
-  [/(?<=[\d½¼¾⅓⅔] )0z\b/g, 'oz'],
+  [/(?<=\d)[Oo](?=[Oo]*[\d°%])/g, '0'],
+  [/(?<=\p{N} |\p{No}|\] ?)0z\b/gu, 'oz'],
+  // "11/2 cups": nobody measures in improper fractions.
+  [new RegExp(String.raw`\b(\d)(1/[2348]|2/3|3/4)${BEFORE_UNIT}`, 'gi'), '$1 $2'],
+  // "% cup" and "/4 tsp" are the remains of a fraction.
+  [new RegExp(String.raw`(?:%\d?|(?<![\d\p{L}])/\d)${BEFORE_UNIT}`, 'giu'), UNKNOWN_GLYPH],
 ];
 
 export function correctText(text: string): string {

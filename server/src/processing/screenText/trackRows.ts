@@ -29,7 +29,7 @@ export function stabilizeRows(samples: TextRow[][]): TextRow[][] {
   const stableSamples = samples.map((): TextRow[] => []);
 
   for (const track of new Set(tracksBySample.flat())) {
-    const { readings, firstIndex, lastIndex, votes } = track;
+    const { readings, firstIndex, lastIndex } = track;
     const neighbors = [firstIndex - 1, lastIndex + 1].flatMap(
       (index) => tracksBySample[index] ?? [],
     );

@@ -10,6 +10,7 @@ const SEARCH_ARGUMENTS = [
   ['-remove_silence', 'no'],
   ['-maxhmmpf', '3000'],
   ['-maxwpf', '10'],
+  ['-fwdflat', 'no'],
 ].flat();
 const MAX_INT16 = 32_767;
 /** Each hypothesis line ends with "(<segment name> <score>)". */

@@ -6,6 +6,7 @@ import {
   buildMeta,
   extractFields,
   extractPage,
+  PARAGRAPHS_HTML,
 } from './support.js';
 
 const buildTitle = (title) => `<title>${title}</title>`;
@@ -18,6 +19,10 @@ describe('consent notice', () => {
     ['in a named banner', `<div id="cookie-banner">${NOTICE}</div>`],
     ['in a dialog', `<div role="dialog">${NOTICE}</div>`],
     ['in an unnamed element', `<div>${NOTICE}</div>`],
+    [
+      'of several paragraphs',
+      `<div><h2>Your choices</h2>${NOTICE}<p>Our 214 partners may process personal data such as your address, device and browsing history.</p><p>You can withdraw consent at any time from the link at the bottom of each page of this site.</p></div>`,
+    ],
     [
       'in German',
       '<div><p>Wir verwenden Cookies, um Inhalte und Anzeigen zu personalisieren.</p></div>',
@@ -33,6 +38,11 @@ describe('consent notice', () => {
 
   test.each(notices)('%s is omitted above an article', (_name, notice) => {
     expect(extractFields('', notice + ARTICLE_HTML).pageText).toBe(ARTICLE_TEXT);
+  });
+
+  test('does not take with it the wrapper that is named after it', () => {
+    const body = `<div class="has-cookie-bar"><div class="cookie-bar">${NOTICE}</div>${PARAGRAPHS_HTML}</div>`;
+    expect(extractFields('', body).pageText).toBe(ARTICLE_TEXT);
   });
 
   test('with a title of its own is not stored as metadata', () => {
@@ -112,6 +122,11 @@ describe('script-only page', () => {
 
   test.each(shells)('%s without them is empty', (body) => {
     expect(extractPage(buildTitle('App'), body)).toEqual({ status: 'empty' });
+  });
+
+  test('that shows only its name is metadata only', () => {
+    const fields = extractFields(buildTitle('Coast Post') + OPEN_GRAPH, '<h1>Coast Post</h1>');
+    expect(fields.notice).toBe('metadata_only');
   });
 
   test('is read from its structured article body', () => {

@@ -162,6 +162,16 @@ describe('recipe without structured data', () => {
       '',
       `<h2>Ingredients of a boom</h2>${buildList('ul', ['1999 rates', '2004 credit'])}${ARTICLE_HTML}`,
     ],
+    [
+      'a list of weights',
+      '',
+      buildList('ul', ['20 kg squat', '12 kg row', '30 lb press']) + ARTICLE_HTML,
+    ],
+    [
+      'a list of nutrients',
+      '',
+      buildList('ul', ['20 g protein', '9 g fat', '40 g carbs']) + ARTICLE_HTML,
+    ],
   ])('is not inferred from %s', (_name, head, body) => {
     expect(extractFields(head, body).categoryHint).toBeUndefined();
   });

@@ -8,7 +8,7 @@ import { DocumentParser } from './documentParser.js';
 import { fetchResource } from './fetchResource.js';
 import type { PageContent } from './parsedPage.js';
 
-const COVER_TIMEOUT_MS = 3_000;
+const COVER_TIMEOUT_MS = 5_000;
 const VIDEO_TIMEOUT_MS = 10 * 60_000;
 const MAX_META_REFRESH_COUNT = 2;
 

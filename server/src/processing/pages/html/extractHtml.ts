@@ -2,19 +2,23 @@ import { decodeText } from '../decodeText.js';
 import type { DocumentInput, PageFields, ParsedPage } from '../parsedPage.js';
 import { readArticle } from './article/article.js';
 import { removeBoilerplate } from './article/boilerplate.js';
+import { removeConsentBanners } from './article/consentBanners.js';
+import { SourcePage } from './dom/sourcePage.js';
+import { toComparisonKey } from './dom/strings.js';
+import { listLines } from './dom/structuredData.js';
+import { countCharacters, readBlocks, type TextBlock } from './dom/textBlocks.js';
 import { detectInterstitial, readInterstitialSignals } from './interstitial.js';
 import { findVideoUrl, isVideoMainContent } from './mainVideo.js';
 import { listCoverUrls, readAuthor, readDescription, readTitle } from './metadata.js';
 import { buildPageText } from './pageText.js';
 import { isConsentNotice, isPlaceholder } from './placeholder.js';
 import { readProduct } from './product/product.js';
-import { SourcePage } from './dom/sourcePage.js';
-import { listLines } from './dom/structuredData.js';
 import { readStructuredRecipe } from './recipe/structuredRecipe.js';
-import { countCharacters, readBlocks } from './dom/textBlocks.js';
 
 /** A page with more text than this is worth saving even if it then refreshes to another URL. */
 const MAX_REDIRECT_PAGE_LENGTH = 300;
+/** A longer text about cookies is an article or a policy that the user meant to save. */
+const MAX_CONSENT_NOTICE_LENGTH = 1_500;
 
 function readRefreshUrl(page: SourcePage): string | undefined {
   const match = /^\d\s*[;,]\s*(?:url\s*=\s*)?['"]?([^'"]+)/i.exec(
@@ -22,6 +26,17 @@ function readRefreshUrl(page: SourcePage): string | undefined {
   );
   const url = page.resolveUrl(match?.[1]);
   return url === page.url ? undefined : url;
+}
+
+/** True when the only text is a masthead that the page's titles already hold. */
+function repeatsTitle(page: SourcePage, blocks: TextBlock[]): boolean {
+  const titles = [
+    page.documentTitle,
+    page.getMetaText('og:title'),
+    page.getMetaText('og:site_name'),
+  ];
+  const titlesKey = toComparisonKey(titles.join(' '));
+  return blocks.every(({ text }) => titlesKey.includes(toComparisonKey(text)));
 }
 
 export function extractHtml(input: DocumentInput): ParsedPage {
@@ -34,14 +49,20 @@ export function extractHtml(input: DocumentInput): ParsedPage {
   const product = structuredRecipe ? undefined : readProduct(page, title);
 
   // From here on, the document no longer holds the whole page.
-  const { hasConsentBanner } = removeBoilerplate(page.document.body);
+  const hasConsentBanner = removeConsentBanners(page.document.body) > 0;
+  removeBoilerplate(page.document.body);
   const pageBlocks = readBlocks(page.document.body);
   const { blocks, byline } = readArticle(page.document, pageBlocks, {
     title,
     isSupplementary: Boolean(structuredRecipe ?? product),
   });
-  const hasConsentNotice = isConsentNotice(blocks);
-  const articleBlocks = hasConsentNotice || isPlaceholder(blocks) ? [] : blocks;
+  const hasConsentNotice =
+    countCharacters(blocks) <= MAX_CONSENT_NOTICE_LENGTH &&
+    [blocks, pageBlocks].some(isConsentNotice);
+  const isShell =
+    isPlaceholder(blocks) ||
+    ((hasConsentBanner || signals.hasOpenGraphTags) && repeatsTitle(page, blocks));
+  const articleBlocks = hasConsentNotice || isShell ? [] : blocks;
   const { pageText, categoryHint } = buildPageText({
     structuredRecipe,
     product,

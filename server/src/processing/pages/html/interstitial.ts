@@ -1,8 +1,7 @@
 import type { InterstitialType } from '../parsedPage.js';
-import { readDocumentTitle } from './metadata.js';
-import { isConsentText } from './placeholder.js';
 import type { SourcePage } from './dom/sourcePage.js';
 import { countCharacters, type TextBlock } from './dom/textBlocks.js';
+import { isConsentText } from './placeholder.js';
 
 /** A page with more text than this is content, whatever its title or forms. */
 const MAX_INTERSTITIAL_LENGTH = 1_500;
@@ -48,7 +47,7 @@ export function readInterstitialSignals(page: SourcePage): InterstitialSignals {
   const previewTags = ['og:title', 'og:description', 'twitter:title', 'twitter:description'];
   return {
     url: page.url,
-    title: readDocumentTitle(page),
+    title: page.documentTitle,
     hasChallengeWidget: page.document.querySelector(CHALLENGE_SELECTOR) !== null,
     hasPasswordField: !!passwordField && !passwordField.closest('header, nav, aside, [hidden]'),
     hasOpenGraphTags: page.getMetaValue(...previewTags) !== undefined,

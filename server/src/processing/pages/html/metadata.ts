@@ -1,7 +1,7 @@
 import { truncateText } from '../../../text/truncateText.js';
 import type { SourcePage } from './dom/sourcePage.js';
-import { getText, isEntity, listLines, listValues } from './dom/structuredData.js';
 import { collapseWhitespace, toComparisonKey } from './dom/strings.js';
+import { getText, isEntity, listLines, listValues } from './dom/structuredData.js';
 import { readLines } from './dom/textBlocks.js';
 
 const TITLE_SEPARATOR_PATTERN = /(\s[-–—·•»/]\s|\s?[|｜]\s?|\s::\s)/;
@@ -58,10 +58,6 @@ function isCoreOfTitle(heading: string, title: string): boolean {
   return headingKey === firstSegmentKey || headingKey.length * 2 >= titleKey.length;
 }
 
-export function readDocumentTitle(page: SourcePage): string {
-  return collapseWhitespace(page.document.querySelector('title')?.textContent ?? '');
-}
-
 export function readTitle(page: SourcePage): string | undefined {
   const siteKeys = listSiteKeys(page);
   const headings = [...page.document.querySelectorAll('h1')]
@@ -70,7 +66,7 @@ export function readTitle(page: SourcePage): string | undefined {
   const candidates = [
     page.getMetaText('og:title', 'twitter:title'),
     getText(page.articleEntity?.headline),
-    readDocumentTitle(page),
+    page.documentTitle,
     ...headings,
   ].flatMap((candidate) =>
     candidate ? [removeSiteName(truncateText(candidate, MAX_TITLE_SOURCE_LENGTH), siteKeys)] : [],

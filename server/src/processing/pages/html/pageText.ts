@@ -1,11 +1,11 @@
 import { truncateText } from '../../../text/truncateText.js';
 import { MAX_PAGE_TEXT_LENGTH, type PageFields } from '../parsedPage.js';
-import { mergeRecipe } from './recipe/mergeRecipe.js';
-import { renderProduct, type Product } from './product/product.js';
-import { renderRecipe, type Recipe, type RecipeLine } from './recipe/recipe.js';
-import { isIngredientsHeading, isStepsHeading } from './recipe/recipeHeadings.js';
 import { toComparisonKey } from './dom/strings.js';
 import { renderBlocks, type TextBlock } from './dom/textBlocks.js';
+import { renderProduct, type Product } from './product/product.js';
+import { mergeRecipe } from './recipe/mergeRecipe.js';
+import { renderRecipe, type Recipe, type RecipeLine } from './recipe/recipe.js';
+import { isIngredientsHeading, isStepsHeading } from './recipe/recipeHeadings.js';
 import { readVisibleRecipe, splitIntoLines } from './recipe/visibleRecipe.js';
 
 /** The story around a recipe and the reviews under a product must not bury the facts in search. */

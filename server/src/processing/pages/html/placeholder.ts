@@ -1,7 +1,7 @@
 import { countCharacters, type TextBlock } from './dom/textBlocks.js';
 
 const MAX_PLACEHOLDER_LENGTH = 500;
-const MAX_CONSENT_NOTICE_LENGTH = 1_500;
+
 const MIN_CONSENT_TEXT_RATIO = 0.5;
 
 /** Each alternative is a phrase of consent notices that a baking recipe does not contain. */
@@ -13,8 +13,9 @@ const CONSENT_PHRASES = [
   /(store|storing) and.or access(ing)? information/i,
   /\b(verwende[nt]|nutz(en|t)|utilis(e|ons|ation)|utiliza(mos)?|usa(mos)?|utilizz(a|iamo)|gebruik(en|t| van))\b[^.]{0,25}\bcookie/i,
 ];
-const CONSENT_CONTROL_PATTERN =
-  /^(accept|agree|allow|reject|decline|manage|customi[sz]e|i (agree|accept))\b.{0,25}$|\b(consent|personali[sz]ed (ads|content|advertising)|privacy (policy|settings))\b/i;
+/** The vocabulary of a notice's other paragraphs and of its controls. */
+const CONSENT_TOPIC_PATTERN =
+  /\b(consent|privacy|partners|vendors|personal (data|information)|personali[sz]|advertising|tracking|preferences|your choices?|settings|accept|agree|reject|decline|(these|essential|necessary|analytics) cookies|datenschutz|einwillig|données|datos|dati)/i;
 
 const PLACEHOLDER_PATTERN =
   /^(loading|please wait|redirecting)\b.{0,20}$|\b(enable|requires?|turn on|needs?|without)\b.{0,20}\bjavascript|javascript\b.{0,20}\b(disabled|required|enabled|not available)/i;
@@ -32,14 +33,11 @@ export function isPlaceholder(blocks: TextBlock[]): boolean {
   return length <= MAX_PLACEHOLDER_LENGTH && countCharacters(contentBlocks) * 3 <= length;
 }
 
-/** True when `blocks` are mostly a cookie notice that no class name identified. */
+/** True when `blocks` state that cookies are used and are mostly about that subject. */
 export function isConsentNotice(blocks: TextBlock[]): boolean {
-  const length = countCharacters(blocks);
-  if (length > MAX_CONSENT_NOTICE_LENGTH || !blocks.some(({ text }) => isConsentText(text))) {
-    return false;
-  }
+  if (!blocks.some(({ text }) => isConsentText(text))) return false;
   const consentBlocks = blocks.filter(
-    ({ text }) => isConsentText(text) || CONSENT_CONTROL_PATTERN.test(text),
+    ({ text }) => CONSENT_TOPIC_PATTERN.test(text) || isConsentText(text),
   );
-  return countCharacters(consentBlocks) >= length * MIN_CONSENT_TEXT_RATIO;
+  return countCharacters(consentBlocks) >= countCharacters(blocks) * MIN_CONSENT_TEXT_RATIO;
 }

@@ -1,6 +1,6 @@
 import { Readability } from '@mozilla/readability';
-import { removeClutter } from './clutter.js';
 import { countCharacters, readBlocks, type TextBlock } from '../dom/textBlocks.js';
+import { removeClutter } from './clutter.js';
 
 const MAX_LINK_DENSITY = 0.5;
 const MIN_ARTICLE_LENGTH = 200;

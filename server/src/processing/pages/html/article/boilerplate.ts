@@ -1,5 +1,4 @@
 import { getNameWords } from '../dom/nameWords.js';
-import { isConsentText } from '../placeholder.js';
 
 /** A `<noscript>` with less text is a warning; with more, it is the page for script-less clients. */
 const MIN_NOSCRIPT_CONTENT_LENGTH = 500;
@@ -13,7 +12,6 @@ const BOILERPLATE_TAG_PATTERN = /^(nav|footer|figcaption|dialog|button|script|if
 const BOILERPLATE_ROLE_PATTERN = /^(navigation|search|dialog|alertdialog|contentinfo|menu)$/;
 const COMMENTS_SELECTOR =
   '#comments, .comments, .comments-area, .comments-section, .comment-list, .commentlist';
-const CONSENT_NAME_PATTERN = /cookie|consent|gdpr|onetrust|didomi|\bcmp\b|privacy/;
 /** Words of class names and ids, which are English on sites of every language. */
 const BOILERPLATE_NAME_PATTERN =
   /\b(caption|credits?|share|sharing|sharedaddy|newsletter|related|breadcrumbs?|advert|advertisement|sr only|screen reader text|visually ?hidden|skip link|editsection|author (bio|box|info)|comment (form|respond))\b/;
@@ -21,14 +19,6 @@ const BOILERPLATE_NAME_PATTERN =
 function countParagraphCharacters(root: Element): number {
   const paragraphs = root.localName === 'p' ? [root] : [...root.querySelectorAll('p')];
   return paragraphs.reduce((sum, paragraph) => sum + paragraph.textContent.length, 0);
-}
-
-function isConsentBanner(element: Element, nameWords: string): boolean {
-  return (
-    CONSENT_NAME_PATTERN.test(nameWords) &&
-    !element.querySelector('article, main') &&
-    isConsentText(element.textContent.replace(/\s+/g, ' '))
-  );
 }
 
 /** Comments can be longer than the article that they follow. */
@@ -49,9 +39,9 @@ function removeComments(body: Element): void {
 }
 
 /** Removes the parts of `body` that Readability would otherwise mistake for content. */
-export function removeBoilerplate(body: Element): { hasConsentBanner: boolean } {
+export function removeBoilerplate(body: Element): void {
   removeComments(body);
-  let hasConsentBanner = false;
+
   const maxParagraphLength = countParagraphCharacters(body) * MAX_BOILERPLATE_TEXT_RATIO;
 
   function isBoilerplate(element: Element): boolean {
@@ -59,10 +49,7 @@ export function removeBoilerplate(body: Element): { hasConsentBanner: boolean } 
       return element.textContent.trim().length < MIN_NOSCRIPT_CONTENT_LENGTH;
     }
     const nameWords = getNameWords(element);
-    if (isConsentBanner(element, nameWords)) {
-      hasConsentBanner = true;
-      return true;
-    }
+
     if (element.parentElement?.localName === 'blockquote') return false;
     const hasBoilerplateName =
       BOILERPLATE_TAG_PATTERN.test(element.localName) ||
@@ -83,5 +70,4 @@ export function removeBoilerplate(body: Element): { hasConsentBanner: boolean } 
   }
 
   visitChildren(body);
-  return { hasConsentBanner };
 }

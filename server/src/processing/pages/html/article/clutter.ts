@@ -1,6 +1,6 @@
-import { isConsentText } from '../placeholder.js';
 import { endsSentence, toComparisonKey } from '../dom/strings.js';
 import { countCharacters, type TextBlock } from '../dom/textBlocks.js';
+import { isConsentText } from '../placeholder.js';
 
 const MAX_LABEL_LENGTH = 40;
 const MAX_DATELINE_LENGTH = 80;

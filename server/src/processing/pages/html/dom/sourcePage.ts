@@ -1,6 +1,7 @@
-import { parseHtml } from './parseHtml.js';
-import { hasType, readEntities, type Entity } from './structuredData.js';
 import { splitMarkupLines } from './markup.js';
+import { parseHtml } from './parseHtml.js';
+import { collapseWhitespace } from './strings.js';
+import { hasType, readEntities, type Entity } from './structuredData.js';
 
 const ARTICLE_TYPE_PATTERN = /(Article|Posting)$/;
 
@@ -9,6 +10,7 @@ export class SourcePage {
   readonly document: Document;
   /** True when the markup exceeds a parsing limit, so that `document` holds only its start. */
   readonly isTruncated: boolean;
+  readonly documentTitle: string;
   private readonly entities: Entity[];
   private readonly metaValues = new Map<string, string>();
   private readonly baseUrl: string;
@@ -18,6 +20,9 @@ export class SourcePage {
     readonly url: string,
   ) {
     ({ document: this.document, isTruncated: this.isTruncated } = parseHtml(html));
+    this.documentTitle = collapseWhitespace(
+      this.document.querySelector('title')?.textContent ?? '',
+    );
     this.entities = readEntities(this.document);
     const baseHref = this.document.querySelector('base[href]')?.getAttribute('href');
     this.baseUrl = URL.parse(baseHref ?? '', url)?.href ?? url;

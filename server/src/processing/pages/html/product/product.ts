@@ -1,8 +1,8 @@
-import { findVisiblePrice, formatPrice, parseAmount } from './price.js';
 import type { SourcePage } from '../dom/sourcePage.js';
-import { getText, isEntity, listLines, listValues, type Entity } from '../dom/structuredData.js';
 import { toComparisonKey } from '../dom/strings.js';
+import { getText, isEntity, listLines, listValues, type Entity } from '../dom/structuredData.js';
 import { readLines } from '../dom/textBlocks.js';
+import { findVisiblePrice, formatPrice, parseAmount } from './price.js';
 
 export interface Product {
   name: string;

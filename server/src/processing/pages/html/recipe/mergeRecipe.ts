@@ -1,7 +1,7 @@
-import type { Recipe, RecipeLine } from './recipe.js';
-import { isIngredientsHeading } from './recipeHeadings.js';
 import { toComparisonKey } from '../dom/strings.js';
 import type { TextBlock } from '../dom/textBlocks.js';
+import type { Recipe, RecipeLine } from './recipe.js';
+import { isIngredientsHeading } from './recipeHeadings.js';
 import { hasQuantities, MAX_INGREDIENT_LENGTH, toIngredients } from './visibleRecipe.js';
 
 /** Lines between two ingredients of one list, such as a group heading or a note. */

@@ -1,7 +1,7 @@
-import { toStep, type Recipe, type RecipeLine } from './recipe.js';
 import type { SourcePage } from '../dom/sourcePage.js';
 import { removeListMarker, toComparisonKey } from '../dom/strings.js';
 import { getText, isEntity, listLines, listValues, type Entity } from '../dom/structuredData.js';
+import { toStep, type Recipe, type RecipeLine } from './recipe.js';
 
 const MAX_SECTION_DEPTH = 4;
 const DURATION_PATTERN =

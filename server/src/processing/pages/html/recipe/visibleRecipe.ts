@@ -1,7 +1,7 @@
-import { toStep, type Recipe, type RecipeLine } from './recipe.js';
-import { isIngredientsHeading, isOtherSectionHeading, isStepsHeading } from './recipeHeadings.js';
 import { endsSentence, removeListMarker } from '../dom/strings.js';
 import type { TextBlock } from '../dom/textBlocks.js';
+import { toStep, type Recipe, type RecipeLine } from './recipe.js';
+import { isIngredientsHeading, isOtherSectionHeading, isStepsHeading } from './recipeHeadings.js';
 
 export const MAX_INGREDIENT_LENGTH = 200;
 
@@ -16,6 +16,10 @@ const MIN_AMOUNT_LINE_RATIO = 0.2;
 const AMOUNT_PATTERN = /^\p{N}{1,3}(?!\p{N})|^\P{N}{1,30}\p{N}{1,3}\P{N}{0,6}$/u;
 const MEASURE_PATTERN =
   /\p{N} ?(k?g|gr|grams?|[mcd]l|oz|ounces?|lbs?|pounds?|cups?|tb?sps?|t(ea|able)spoons?|cloves?|[et]l|msk|tsk|гр?|мл|шт|ст)(?!\p{L})/iu;
+
+/** Lists of weights to lift, of nutrients and of phone networks resemble ingredients. */
+const OTHER_MEASURE_PATTERN =
+  /\d ?(kg|lbs?|pounds?|G)\b|\b(protein|fat|carb\w*|fib(er|re)|sodium)$/;
 
 /** Splits blocks at each `<br>`, except list items, which are one ingredient or step each. */
 export function splitIntoLines(blocks: TextBlock[]): TextBlock[] {
@@ -121,6 +125,7 @@ function readRecipeAt(lines: TextBlock[], startIndex: number): Recipe | undefine
 const isMeasuredLine = (line: TextBlock) =>
   /^\p{N}/u.test(removeListMarker(line.text)) &&
   MEASURE_PATTERN.test(line.text) &&
+  !OTHER_MEASURE_PATTERN.test(line.text) &&
   !endsSentence(line.text);
 
 /** Finds the start of a run of lines such as "200 g flour", for a recipe with no known heading. */

@@ -1,9 +1,11 @@
 import { extname } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import workerpool from 'workerpool';
 
 /** `.ts` under tsx and `.js` in the compiled build. */
 const MODULE_EXTENSION = extname(import.meta.url);
+const CLOSE_TIMEOUT_MS = 1_500;
 
 type TaskMap<Tasks> = Record<keyof Tasks, (input: never) => unknown>;
 
@@ -68,6 +70,7 @@ export class TaskPool<Tasks extends TaskMap<Tasks>> {
   }
 
   async close(): Promise<void> {
-    await this.pool.terminate(true);
+    // workerpool waits for the exit of each process, also of one that a signal has already ended.
+    await Promise.race([this.pool.terminate(true), sleep(CLOSE_TIMEOUT_MS, null, { ref: false })]);
   }
 }

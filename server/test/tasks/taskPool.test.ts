@@ -1,10 +1,8 @@
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { TaskPool, TaskTimeoutError } from '../../src/tasks/taskPool.js';
 
-const pool = new TaskPool({
-  moduleUrl: new URL('./fixtures/sampleTasks', import.meta.url),
-  processCount: 1,
-});
+const moduleUrl = new URL('./fixtures/sampleTasks', import.meta.url);
+const pool = new TaskPool({ moduleUrl, processCount: 1 });
 const doubleValues = () => pool.run('doubleValues', Float32Array.of(1, 2), { timeoutMs: 60_000 });
 
 afterAll(() => pool.close());
@@ -30,4 +28,12 @@ test('rejects an aborted task with the abort reason', async () => {
 test('replaces a crashed process', async () => {
   await expect(pool.run('crashProcess', null, { timeoutMs: 60_000 })).rejects.toThrow('SIGKILL');
   expect(await doubleValues()).toHaveLength(2);
+});
+
+test('closes after a signal has ended an idle process', async () => {
+  const idlePool = new TaskPool({ moduleUrl, processCount: 1 });
+  const processId = await idlePool.run('getProcessId', null, { timeoutMs: 60_000 });
+  process.kill(processId, 'SIGINT');
+  await vi.waitFor(() => expect(() => process.kill(processId, 0)).toThrow(), 60_000);
+  await expect(idlePool.close()).resolves.toBeUndefined();
 });

@@ -4,13 +4,18 @@ export interface AnswerType {
   answerPattern: RegExp;
   /** Whether the pattern finds nearly every such fact, so that an item without a match has none. */
   isReliable: boolean;
-  /** A number beside the thing that the question counts. */
-  countPattern?: RegExp;
+  /** The most direct statement of the fact, such as a number beside the thing counted. */
+  exactPattern?: RegExp;
+  /** The word with which pages label the fact, as in "Cook time: 1 h". */
+  label?: string;
 }
 
 const NUMBER = String.raw`(?:\d[\d.,]{0,12}|[¼-¾]|\b(?:one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w{3,5}teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|hundreds?|thousands?|millions?|billions?|dozens?|half|twice|once)\b)`;
 const TIME_UNIT = String.raw`(?:sec(?:ond)?|min(?:ute)?|hour|hr|day|night|week|month|year|decade|centur(?:y|ie))s?\b`;
 const MONTH = String.raw`January|February|March|April|May|June|July|August|September|October|November|December`;
+
+/** A house number and a capitalized street name. */
+const ADDRESS_PATTERN = /\b\d{1,4}[a-z]? (?:\p{Lu}\S* (?:\d+\w\w )?){1,3}\p{Lu}\p{Ll}/u;
 
 /** Matched in order against the question's folded words. */
 const ANSWER_TYPES: AnswerType[] = [
@@ -21,6 +26,8 @@ const ANSWER_TYPES: AnswerType[] = [
       String.raw`(?:${NUMBER}|\b(?:an?|few|several|every|per)\b)[ -]?(?:\w+ )?${TIME_UNIT}|\d ?[shm]\b|\b(?:overnight|until|daily|weekly|hourly)\b|${NUMBER} ?(?:km|kilomet|mile|met|feet|inch|cm|breath)`,
       'i',
     ),
+    exactPattern: new RegExp(String.raw`${NUMBER}[ -]?(?:${TIME_UNIT}|h\b)`, 'i'),
+    label: 'time',
     isReliable: true,
   },
   {
@@ -42,6 +49,7 @@ const ANSWER_TYPES: AnswerType[] = [
     questionPattern:
       /\b(?:what|which|oven) (?:\w+ ){0,2}(?:temperature|temp)\b|\bhow (?:hot|warm|cold)\b|\btemp(?:erature)?$/,
     answerPattern: /°|\bdegrees?\b|\d ?[CF]\b|\bgas mark\b|\b(?:low|medium|high) heat\b/i,
+    exactPattern: /\d ?(?:°|[CF]\b)|\bdegrees\b/,
     isReliable: true,
   },
   {
@@ -71,12 +79,14 @@ const ANSWER_TYPES: AnswerType[] = [
     questionPattern: /\bthe address (?:of|for)\b|^(?:what s|whats|what is) .*\baddress$/,
     answerPattern:
       /\d.{1,40}\b(?:st|street|ave|avenue|rd|road|blvd|boulevard|lane|square|drive|way)\b|\b(?:rue|rua|via|calle|located|address)\b|stra(?:ss|ß)e \d/iu,
+    exactPattern: ADDRESS_PATTERN,
     isReliable: true,
   },
   {
     questionPattern: /^(?:where|wheres)\b/,
     answerPattern:
       /\b(?:in|at|on|near|from|to) (?:the )?\p{Lu}|\b[Ll]ocated\b|\d \p{Lu}.{1,30}\b(?:St|Street|Ave|Road)\b/u,
+    exactPattern: ADDRESS_PATTERN,
     isReliable: false,
   },
   {
@@ -103,5 +113,5 @@ function buildCountPattern(question: string): RegExp | undefined {
 export function findAnswerType(words: string[]): AnswerType | undefined {
   const question = words.join(' ');
   const answerType = ANSWER_TYPES.find(({ questionPattern }) => questionPattern.test(question));
-  return answerType && { ...answerType, countPattern: buildCountPattern(question) };
+  return answerType && { exactPattern: buildCountPattern(question), ...answerType };
 }

@@ -21,7 +21,10 @@ const KIND_PATTERNS: [QuestionKind, RegExp][] = [
     'ingredients',
     /\bingredients\b|\bshopping list\b|^what (?:s |is |goes |was )in(?:to)? |^whats in /,
   ],
-  ['ingredients', /^what (?:do|will|would) (?:i|you|we) need (?:for|to (?:make|cook|bake|buy))\b/],
+  [
+    'ingredients',
+    /^what (?:(?:equipment|tools|materials|supplies) )?(?:do|will|would) (?:i|you|we) need (?:for|to (?!know|do)\w+)\b/,
+  ],
   ['steps', /\b(?:steps|instructions|directions)\b|^what (?:s |is |was )the method for\b/],
   [
     'saves',
@@ -39,9 +42,9 @@ const KIND_PATTERNS: [QuestionKind, RegExp][] = [
   ],
   [
     'saves',
-    /^(?:what are |show me |show )?(?:my )?(?:\w+ ){0,2}(?:recipes|workouts|articles|products|places|trips|videos|saves)\b(?: (?:about|with|in|for|on)\b|$)/,
+    /^(?:what are |show me |show )?(?:my )?(?:\w+ ){0,2}(?:recipes|workouts|articles|products|places|trips|videos|saves)\b(?: (?:about|with|in|for|on|today|tonight)\b|$)/,
   ],
-  ['saves', /^what (?:can|could|should) (?:i|we) (?:make|cook|bake) with\b/],
+
   [
     'recipe',
     /^(?:what s|whats|what is|give me|show me|tell me) the (?:\w+ ){0,4}recipe\b|^(?:the )?(?:full )?recipe for\b/,

@@ -1,8 +1,8 @@
 import { isEnglishWord } from '../search/language/dictionary.js';
-import { matchesTerm } from '../search/parseQuery.js';
+
 import type { RankedItem } from '../search/rankCandidates.js';
 import type { WeightedTerm } from '../search/scoreText.js';
-import { measureProximity } from './selectSentences.js';
+import { measureProximity, mentionsTerm } from './scoreSentences.js';
 import type { Source } from './sources.js';
 
 /** A missing name rules an item out sooner than another missing word: "wine bar in Paris". */
@@ -31,7 +31,7 @@ export function measureItemSupport(
  * A long article contains most words somewhere, which does not make it an answer.
  */
 export function measureConcentration(
-  { sentences, titleLexemes }: Source,
+  { sentences, titleSentence }: Source,
   { matchedTerms }: RankedItem,
 ): number {
   const totalShare = matchedTerms.reduce((sum, { share }) => sum + share, 0);
@@ -39,15 +39,15 @@ export function measureConcentration(
   const bodyTerms = matchedTerms.filter(
     (term) =>
       !term.category &&
-      !matchesTerm(term, titleLexemes) &&
-      sentences.some(({ lexemes }) => matchesTerm(term, lexemes)),
+      !mentionsTerm(titleSentence, term) &&
+      sentences.some((sentence) => mentionsTerm(sentence, term)),
   );
   const distantShare = sentences.reduce(
-    (minimum, _, index) =>
+    (minimum, sentence) =>
       Math.min(
         minimum,
         bodyTerms.reduce(
-          (sum, term) => sum + term.share * (1 - measureProximity(sentences, index, term)),
+          (sum, term) => sum + term.share * (1 - measureProximity(sentence, term)),
           0,
         ),
       ),

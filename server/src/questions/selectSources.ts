@@ -1,5 +1,6 @@
 import type { Database } from '../db/pool.js';
 import { listWords } from '../search/language/tokenize.js';
+import type { QueryTerm } from '../search/parseQuery.js';
 import type { RankedItem } from '../search/rankCandidates.js';
 import type { Retrieval } from '../search/retrieveItems.js';
 import { listItemsWithText } from '../search/searchQueries.js';
@@ -15,11 +16,13 @@ const MAX_SOURCE_COUNT = 2;
 const MIN_NAMING_SUPPORT = 0.6;
 /** A question about a detail often uses other words than the item, so meaning counts too. */
 const MIN_DETAIL_SUPPORT = 0.3;
-const MIN_DETAIL_CONFIDENCE = 0.52;
+/** One shared word is often chance: "car battery" and the battery of a phone. */
+const MIN_SINGLE_TERM_SUPPORT = 0.55;
+const MIN_DETAIL_CONFIDENCE = 0.47;
 const SIMILARITY_WEIGHT = 0.3;
 const RELEVANCE_WEIGHT = 0.2;
 /** A further item that is listed has this share of the best item's coverage. */
-const MIN_RELATIVE_COVERAGE = 0.85;
+const MIN_RELATIVE_COVERAGE = 0.75;
 /** A further item that is quoted has this share of the best item's score. */
 const MIN_RELATIVE_SCORE = 0.93;
 
@@ -30,6 +33,7 @@ interface SupportedItem extends RankedItem {
 export interface SupportedSource extends Source {
   /** The share of the question that the item matches. */
   support: number;
+  missingTerms: QueryTerm[];
 }
 
 /** Returns the folded words that the user capitalized inside the sentence. */
@@ -65,6 +69,9 @@ export async function selectSources(
 ): Promise<SupportedSource[]> {
   const candidates = rateItems(retrieval, question)
     .filter(({ support }) => support >= (isDetail ? MIN_DETAIL_SUPPORT : MIN_NAMING_SUPPORT))
+    .filter(
+      ({ support, matchedTerms }) => matchedTerms.length > 1 || support >= MIN_SINGLE_TERM_SUPPORT,
+    )
     .slice(0, READ_ITEM_COUNT);
   const rows = await listItemsWithText(
     db,
@@ -78,9 +85,9 @@ export async function selectSources(
     const confidence =
       item.support * measureConcentration(source, item) + SIMILARITY_WEIGHT * item.similarity;
     if (isDetail && confidence < MIN_DETAIL_CONFIDENCE) return [];
-    return [
-      { ...source, support: item.support, score: confidence + RELEVANCE_WEIGHT * item.relevance },
-    ];
+    const missingTerms = retrieval.terms.filter((term) => !item.matchedTerms.includes(term));
+    const score = confidence + RELEVANCE_WEIGHT * item.relevance;
+    return [{ ...source, support: item.support, missingTerms, score }];
   });
   const [best] = sources.sort((first, second) => second.score - first.score);
   return sources

@@ -1,8 +1,10 @@
+import type { Category } from '../items/itemEnums.js';
 import { parseLists } from '../search/language/lists.js';
 import { countWords, limitWords, toSentence } from '../search/language/sentences.js';
 import { collectLexemes } from '../search/language/tokenize.js';
-import { IMPORTANCE, matchesTerm, type QueryTerm } from '../search/parseQuery.js';
+import { createTerm, IMPORTANCE, matchesTerm, type QueryTerm } from '../search/parseQuery.js';
 import type { QuestionKind } from './classifyQuestion.js';
+import { mentionsTerm } from './scoreSentences.js';
 import { selectSentences, type SentenceRequest } from './selectSentences.js';
 import type { SupportedSource } from './selectSources.js';
 import type { Source } from './sources.js';
@@ -11,6 +13,9 @@ const MAX_LIST_LENGTH = 30;
 const MAX_TITLE_WORD_COUNT = 16;
 /** Below this support, the answer does not claim that the item is the one in question. */
 const CERTAIN_SUPPORT = 0.75;
+
+/** The text of such an item as a whole says how something is done. */
+const INSTRUCTION_CATEGORIES: ReadonlySet<Category> = new Set(['recipe', 'howto', 'fitness']);
 
 const SOURCE_NAMES = { instagram: 'Instagram', tiktok: 'TikTok', x: 'X' };
 
@@ -34,7 +39,7 @@ function findDetailTerms(
       term.importance > IMPORTANCE.generic &&
       !term.category &&
       !matchesTerm(term, lexemes) &&
-      sentences.some((sentence) => matchesTerm(term, sentence.lexemes)),
+      sentences.some((sentence) => mentionsTerm(sentence, term)),
   );
 }
 
@@ -117,9 +122,17 @@ function writeOpening({ sentences }: Source, maxWordCount: number): string {
 /** Returns what one item says in answer to the question, or an empty string. */
 export function writePassage(source: SupportedSource, request: PassageRequest): string {
   const { kind, terms, answerType, maxWordCount } = request;
-  const hasDetailTerms = findDetailTerms(source, terms, source.titleLexemes).length > 0;
-  const writeDetail = () => selectSentences(source, request).join(' ');
-  const writeProse = () => (hasDetailTerms ? writeDetail() : writeOpening(source, maxWordCount));
+  const hasDetailTerms = findDetailTerms(source, terms, source.titleSentence.lexemes).length > 0;
+  const labelTerms =
+    answerType?.label && !hasDetailTerms ? [createTerm(answerType.label, IMPORTANCE.noun)] : [];
+  const writeDetail = () =>
+    selectSentences(source, { ...request, terms: [...terms, ...labelTerms] }).join(' ');
+  const writeProse = () => {
+    if (hasDetailTerms) return writeDetail();
+    return INSTRUCTION_CATEGORIES.has(source.category) || source.support === 1
+      ? writeOpening(source, maxWordCount)
+      : '';
+  };
   switch (kind) {
     case 'ingredients':
     case 'steps':
@@ -132,10 +145,9 @@ export function writePassage(source: SupportedSource, request: PassageRequest): 
     case 'overview':
       return answerType?.isReliable ? writeDetail() : writeOverview(source, request);
     case 'detail':
-      return hasDetailTerms ||
-        answerType ||
-        !terms.some((term) => matchesTerm(term, source.titleLexemes))
-        ? writeDetail()
-        : writeOverview(source, request);
+      if (hasDetailTerms || answerType?.isReliable) return writeDetail();
+      // Only the title matches: "how many calories in the pasta", where the item gives none.
+      if (source.missingTerms.some((term) => term.importance === IMPORTANCE.noun)) return '';
+      return answerType ? writeDetail() : writeOverview(source, request);
   }
 }

@@ -11,6 +11,8 @@ export const IMPORTANCE = { noun: 1, modifier: 0.5, generic: 0.2 };
 const FILLER_PHRASE_PATTERN =
   /\b(?:(?:from )?(?:last|this) (?:week|month|year|night)|the other day|a while (?:ago|back)|(?:a few|a couple of|\w+) (?:days?|weeks?|months?) ago)\b/gi;
 
+const RECIPE_REQUEST_PATTERN = /^what (?:can|could|should) (?:i|we) (?:cook|make|bake)\b/i;
+
 export interface QueryTerm {
   word: string;
   /** The likeliest correction or completion of a misspelt or unfinished word. */
@@ -52,7 +54,9 @@ function addJoinedWords(terms: QueryTerm[], words: string[]): void {
 }
 
 export function parseQuery(text: string): ParsedQuery {
-  const phraseWords = listWords(text.replace(FILLER_PHRASE_PATTERN, ' '));
+  const phraseWords = listWords(
+    text.replace(FILLER_PHRASE_PATTERN, ' ').replace(RECIPE_REQUEST_PATTERN, 'recipes'),
+  );
   const words = phraseWords.length > 0 ? phraseWords : listWords(text);
   const nonStopWords = words.filter((word) => !STOP_WORDS.has(word));
   const contentWords = nonStopWords.filter((word) => !FILLER_WORDS.has(word));

@@ -63,7 +63,8 @@ export function listPageSentences(text: ItemText, title: string): (string | unde
       .slice(0, PRICE_LINE_COUNT)
       .map((line) => PRICE_LINE_PATTERN.exec(line)?.[1])
       .find(Boolean);
-    if (price) return [introduce(title, `listed at ${price}`), ...prose];
+    if (price && !description.join(' ').includes(price))
+      return [introduce(title, `listed at ${price}`), ...prose];
     return [...prose, isDescribed ? undefined : describeSteps(lists)];
   }
   const [opening = '', ...otherSentences] = description;

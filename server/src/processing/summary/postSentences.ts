@@ -46,9 +46,10 @@ export function listPostSentences(text: ItemText, title: string): (string | unde
     .filter((sentence) => !overview || measureOverlap(sentence, title) < 1);
   const spokenSentences = listSpokenSentences(text);
   const needsScreenLines = !overview && spokenSentences.length === 0;
+  const hasCaption = isInformative(captionSentences.join(' '));
   return [
-    overview,
-    ...(isInformative(captionSentences.join(' ')) ? captionSentences : []),
+    lists.isRecipe || !hasCaption ? overview : undefined,
+    ...(hasCaption ? captionSentences : []),
     ...extractSentences(text.description ?? ''),
     ...(steps ? [steps] : spokenSentences),
     needsScreenLines ? describeScreenLines(screenLists.otherLines, title) : undefined,

@@ -31,7 +31,7 @@ export const FILLER_WORDS: ReadonlySet<string> = new Set(
     ago anything bookmark bookmarked bookmarks clip clips earlier everything find found hey insta
     instagram link links looking maybe mention mentioned please post posted posts recently recommend recommended explain explains explained talk talks talked reel
     reels remember remind said save saved saves saw say says search seen show somebody someone
-    something somewhere stuff tell thing things think tiktok tiktoks tweet tweets twitter vid video
+    something somewhere stuff summarise summarize summary tell today tonight thing things think tiktok tiktoks tweet tweets twitter vid video
     videos watched website yesterday
   `),
 );
@@ -39,7 +39,7 @@ export const FILLER_WORDS: ReadonlySet<string> = new Set(
 /** Nouns that are too general to identify a save, and words that name the fact being asked for. */
 export const GENERIC_WORDS: ReadonlySet<string> = new Set(
   parseWords(`
-    address amount best called cost costs date direction directions dude get getting girl go goes
+    address amount best called cost costs date direction directions dude equipment get getting girl go goes
     good guy idea ideas ingredient ingredients instruction instructions kind lady list long made
     make man method name need needed often one ones person price quantity sort step steps take
     takes temp temperature time tip tips type use used want way ways woman

@@ -9,7 +9,7 @@ import { OptionRow } from '../ui/OptionRow';
 import { ResourceFallback } from '../ui/ResourceFallback';
 import { selectHue } from '../ui/selectHue';
 import { Sheet } from '../ui/Sheet';
-import { CardListSkeleton } from '../ui/Skeleton';
+import { TextCardSkeleton } from '../ui/Skeleton';
 import { formatFolderSummary, isShared } from './folderText';
 import { NewFolderDialog } from './NewFolderDialog';
 import { useFolderItemToggle } from './useFolderItemToggle';
@@ -33,7 +33,7 @@ export function FolderPickerSheet({ item, onClose }: FolderPickerSheetProps) {
           {folders.data?.map((folder) => (
             <FolderOption key={folder.id} folder={folder} item={item} />
           ))}
-          <ResourceFallback resource={folders} skeleton={<CardListSkeleton rowCount={1} />} />
+          <ResourceFallback resource={folders} skeleton={<TextCardSkeleton />} />
         </View>
         <Button label="Done" onPress={onClose} />
       </Sheet>

@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, View } from 'react-native';
 
 import { useJoinFolder } from '../../hooks/useInvites';
 import type { InvitePreview } from '../../services/api/types';
@@ -23,6 +24,9 @@ interface InvitePreviewCardProps {
 
 export function InvitePreviewCard({ code, preview, onOpenFolder }: InvitePreviewCardProps) {
   const joinFolder = useJoinFolder();
+
+  // The code is complete, and the keyboard would cover the Join button.
+  useEffect(() => Keyboard.dismiss(), []);
 
   function join() {
     joinFolder.mutate(code, {

@@ -15,7 +15,7 @@ import { List } from '../ui/List';
 import { OptionRow } from '../ui/OptionRow';
 import { ResourceFallback } from '../ui/ResourceFallback';
 import { Screen } from '../ui/Screen';
-import { Skeleton } from '../ui/Skeleton';
+import { Skeleton, SkeletonLine } from '../ui/Skeleton';
 import { StaleDataNotice } from '../ui/StaleDataNotice';
 
 const renderFolder: ListRenderItem<Folder> = ({ item: folder, index }) => (
@@ -89,10 +89,19 @@ export function FoldersScreen({ navigation }: TabScreenProps<'Folders'>) {
 }
 
 function FolderGridSkeleton() {
+  const card = (
+    <Card className="flex-1">
+      <View className="aspect-[4/3] bg-white/10" />
+      <View className="gap-3 px-3 py-4">
+        <SkeletonLine className="w-3/4" />
+        <SkeletonLine className="w-1/3" />
+      </View>
+    </Card>
+  );
   const row = (
-    <View className="h-52 flex-row gap-3">
-      <Card className="flex-1" />
-      <Card className="flex-1" />
+    <View className="flex-row gap-3">
+      {card}
+      {card}
     </View>
   );
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useConnectivity';
 import { useInvitePreview } from '../../hooks/useInvites';
@@ -8,14 +7,13 @@ import { parseInviteCode } from '../../utils/inviteCode';
 import { InvitePreviewCard } from '../folders/InvitePreviewCard';
 import type { StackScreenProps } from '../navigation/routes';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
 import { Header } from '../ui/Header';
 import { Notice } from '../ui/Notice';
 import { PasteButton } from '../ui/PasteButton';
 import { Screen } from '../ui/Screen';
 import { ScrollContent } from '../ui/ScrollContent';
-import { Skeleton } from '../ui/Skeleton';
-import { Text } from '../ui/Text';
+import { TextCardSkeleton } from '../ui/Skeleton';
 import { TextField } from '../ui/TextField';
 
 const MALFORMED_CODE_MESSAGE = 'An invite code has 8 letters and numbers';
@@ -78,21 +76,14 @@ function JoinForm({ initialCode, onOpenFolder }: JoinFormProps) {
     }
     if (!code || preview.status === 'notFound') {
       return (
-        <View className="px-1">
-          <Text tone="secondary">
-            Enter the code from your invite, or paste the whole link. You’ll see the folder before
-            you join.
-          </Text>
-        </View>
+        <EmptyState
+          icon="people-outline"
+          title="Save things together"
+          message="Enter the code from your invite, or paste the whole link. You’ll see the folder before you join."
+        />
       );
     }
-    if (preview.status === 'loading') {
-      return (
-        <Skeleton>
-          <Card className="h-64" />
-        </Skeleton>
-      );
-    }
+    if (preview.status === 'loading') return <TextCardSkeleton paragraphCount={2} />;
     if (preview.status === 'ready') {
       return <InvitePreviewCard code={code} preview={preview.data} onOpenFolder={onOpenFolder} />;
     }

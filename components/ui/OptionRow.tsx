@@ -12,6 +12,8 @@ interface OptionRowProps {
   label: string;
   onPress: () => void;
   description?: string;
+  /** Replaces `label` for screen readers when the label is ambiguous out of context. */
+  accessibilityLabel?: string;
   icon?: IconName;
   /** Replaces the icon circle. */
   leading?: ReactNode;
@@ -27,6 +29,7 @@ export function OptionRow({
   label,
   onPress,
   description,
+  accessibilityLabel = label,
   icon,
   leading,
   role = 'button',
@@ -38,7 +41,7 @@ export function OptionRow({
   return (
     <Pressable
       role={role}
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-checked={isSelected}
       aria-busy={isLoading}
       accessibilityHint={description}

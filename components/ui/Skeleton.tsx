@@ -40,6 +40,26 @@ export function SkeletonLine({ className }: SkeletonLineProps) {
   return <View className={clsx('h-3.5 rounded-full bg-white/10', className)} />;
 }
 
+interface TextCardSkeletonProps {
+  paragraphCount?: number;
+}
+
+export function TextCardSkeleton({ paragraphCount = 1 }: TextCardSkeletonProps) {
+  return (
+    <Skeleton>
+      <Card className="gap-7 px-4 py-5">
+        {Array.from({ length: paragraphCount }, (_, index) => (
+          <View key={index} className="gap-3.5">
+            <SkeletonLine className="w-1/3" />
+            <SkeletonLine className="w-full" />
+            <SkeletonLine className="w-5/6" />
+          </View>
+        ))}
+      </Card>
+    </Skeleton>
+  );
+}
+
 interface CardListSkeletonProps {
   rowCount?: number;
 }

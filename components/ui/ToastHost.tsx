@@ -5,7 +5,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { Icon } from './Icon';
 import { NOTICE_ICONS, type NoticeTone } from './Notice';
 import { Text } from './Text';
-import { colors, shadows, sizes, textColors } from './theme';
+import { applyOpacity, colors, shadows, sizes, textColors } from './theme';
 import { BAR_HEIGHT } from './useContentPadding';
 
 const VISIBILITY_DURATION_MS = 3500;
@@ -27,7 +27,10 @@ function ToastCard({ tone, text1, text2, isVisible }: ToastCardProps) {
       className="mx-4 self-stretch rounded-control"
       style={styles.card}
     >
-      <View className="flex-row overflow-hidden rounded-control border border-highlight bg-surface">
+      <View
+        className="flex-row overflow-hidden rounded-control border bg-surface"
+        style={{ borderColor: applyOpacity(colors[tone], 0.6) }}
+      >
         <View className="w-1" style={{ backgroundColor: colors[tone] }} />
         <View className="min-h-pill flex-1 flex-row items-center gap-2.5 px-3 py-2.5">
           <Icon name={NOTICE_ICONS[tone]} size={22} color={textColors[tone]} />

@@ -16,7 +16,7 @@ import { Notice } from '../../ui/Notice';
 import { ResourceFallback } from '../../ui/ResourceFallback';
 import { Screen } from '../../ui/Screen';
 import { SectionTitle } from '../../ui/SectionTitle';
-import { CardListSkeleton } from '../../ui/Skeleton';
+import { TextCardSkeleton } from '../../ui/Skeleton';
 import { openAddLinkSheet } from '../share/addLinkStore';
 import { ExampleQuestions } from './ExampleQuestions';
 import { QuestionBox } from './QuestionBox';
@@ -35,7 +35,8 @@ export function AskScreen({ navigation }: TabScreenProps<'Ask'>) {
   const { ask, current, clear, history, readyItemCount } = useAsk();
   const [expandedId, setExpandedId] = useState<string | null>(null);
   const remainingCount = countRemainingQuestions(useUsage().data);
-  const disabledReason = getDisabledReason(useIsOnline(), readyItemCount);
+  const isOnline = useIsOnline();
+  const disabledReason = getDisabledReason(isOnline, readyItemCount);
   const isLimitReached = remainingCount === 0;
   const canAsk = disabledReason === null && !isLimitReached;
 
@@ -45,8 +46,25 @@ export function AskScreen({ navigation }: TabScreenProps<'Ask'>) {
   }
 
   function renderEmptyHistory() {
+    if (!isOnline) {
+      return (
+        <EmptyState
+          icon="cloud-offline-outline"
+          title="Asking needs the internet"
+          message="You can still search the saves stored on this phone."
+        >
+          <Button
+            label="Go to Library"
+            variant="secondary"
+            onPress={() => navigation.navigate('Library')}
+          />
+        </EmptyState>
+      );
+    }
     if (history.status !== 'ready') {
-      return <ResourceFallback resource={history} skeleton={<CardListSkeleton rowCount={2} />} />;
+      return (
+        <ResourceFallback resource={history} skeleton={<TextCardSkeleton paragraphCount={2} />} />
+      );
     }
     if (readyItemCount !== 0) return null;
 
@@ -101,7 +119,9 @@ export function AskScreen({ navigation }: TabScreenProps<'Ask'>) {
                 onDismiss={clear}
               />
             )}
-            {!current && canAsk && <ExampleQuestions onAsk={submitQuestion} />}
+            {!current && canAsk && history.status === 'ready' && (
+              <ExampleQuestions onAsk={submitQuestion} />
+            )}
             {history.data?.length ? (
               <View className="pt-2">
                 <SectionTitle title="History" />

@@ -17,7 +17,7 @@ import { Skeleton, SkeletonLine } from '../../ui/Skeleton';
 import { showToast } from '../../ui/ToastHost';
 import { ItemOverview } from './ItemOverview';
 import { ItemTextSections } from './ItemTextSections';
-import { OrganizeCard } from './OrganizeCard';
+import { CategoryAndFolders } from './CategoryAndFolders';
 import { ProcessingStatus } from './ProcessingStatus';
 import { RetryButton } from './RetryButton';
 import { SummaryCard } from './SummaryCard';
@@ -69,7 +69,7 @@ export function ItemDetailScreen({ navigation, route }: StackScreenProps<'ItemDe
             <ItemOverview item={item} isEditable={isEditable} />
             <ProcessingStatus item={item} isEditable={isEditable} />
             {item.summary ? <SummaryCard summary={item.summary} /> : null}
-            <OrganizeCard item={item} isEditable={isEditable} />
+            <CategoryAndFolders item={item} isEditable={isEditable} />
             <ItemTextSections item={item} resource={resource} />
             {isEditable && item.status === 'ready' && (
               <RetryButton itemId={itemId} label="Process again" variant="text" />

@@ -4,9 +4,8 @@ import type { Item } from '../../../services/api/types';
 import { getErrorMessage } from '../../../utils/errorMessages';
 import { TEXT_SECTION_FIELDS } from '../../items/textSections';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
-import { Skeleton, SkeletonLine } from '../../ui/Skeleton';
+import { TextCardSkeleton } from '../../ui/Skeleton';
 import { TextSection } from './TextSection';
 
 interface ItemTextSectionsProps {
@@ -47,13 +46,5 @@ export function ItemTextSections({ item, resource }: ItemTextSectionsProps) {
     );
   }
 
-  return (
-    <Skeleton>
-      <Card className="gap-3 p-4">
-        <SkeletonLine className="w-1/3" />
-        <SkeletonLine className="w-full" />
-        <SkeletonLine className="w-5/6" />
-      </Card>
-    </Skeleton>
-  );
+  return <TextCardSkeleton />;
 }

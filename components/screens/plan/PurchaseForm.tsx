@@ -8,7 +8,7 @@ import { Button } from '../../ui/Button';
 import { playSuccessHaptic } from '../../ui/haptics';
 import { Notice } from '../../ui/Notice';
 import { ResourceFallback } from '../../ui/ResourceFallback';
-import { CardListSkeleton } from '../../ui/Skeleton';
+import { TextCardSkeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { ProductCard } from './ProductCard';
 
@@ -26,7 +26,7 @@ export function PurchaseForm() {
   const [selectedId, setSelectedId] = useState<ProductId>('yearly');
 
   if (products.status !== 'ready') {
-    return <ResourceFallback resource={products} skeleton={<CardListSkeleton rowCount={1} />} />;
+    return <ResourceFallback resource={products} skeleton={<TextCardSkeleton />} />;
   }
 
   const selectedProduct = products.data.find(({ id }) => id === selectedId) ?? products.data[0];

@@ -54,39 +54,36 @@ export function AccountActions() {
   }
 
   return (
-    <>
-      <Card className="px-4">
-        <OptionRow
-          label="Restore purchases"
-          icon="refresh"
-          isLoading={isRestoring}
-          onPress={restore}
-        />
-        <Divider />
-        <OptionRow
-          label="Export my data"
-          description="Saves, folders and questions in one file"
-          icon="download-outline"
-          isLoading={exportAccount.isPending}
-          onPress={exportData}
-        />
-        <Divider />
-        <OptionRow
-          label="Sign out"
-          icon="log-out-outline"
-          isLoading={signOut.isPending}
-          onPress={() => signOut.mutate()}
-        />
-      </Card>
-      <Card className="px-4">
-        <OptionRow
-          isDestructive
-          label="Delete account"
-          icon="trash-outline"
-          isLoading={deleteAccount.isPending}
-          onPress={confirmAccountDeletion}
-        />
-      </Card>
-    </>
+    <Card className="px-4">
+      <OptionRow
+        label="Restore purchases"
+        icon="refresh"
+        isLoading={isRestoring}
+        onPress={restore}
+      />
+      <Divider />
+      <OptionRow
+        label="Export my data"
+        description="Saves, folders and questions in one file"
+        icon="download-outline"
+        isLoading={exportAccount.isPending}
+        onPress={exportData}
+      />
+      <Divider />
+      <OptionRow
+        label="Sign out"
+        icon="log-out-outline"
+        isLoading={signOut.isPending}
+        onPress={() => signOut.mutate()}
+      />
+      <Divider />
+      <OptionRow
+        isDestructive
+        label="Delete account"
+        icon="trash-outline"
+        isLoading={deleteAccount.isPending}
+        onPress={confirmAccountDeletion}
+      />
+    </Card>
   );
 }

@@ -8,7 +8,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { OptionRow } from '../../ui/OptionRow';
 import { ResourceFallback } from '../../ui/ResourceFallback';
-import { Skeleton } from '../../ui/Skeleton';
+import { TextCardSkeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { formatEntitlement } from '../plan/formatEntitlement';
 import { UsageBar } from './UsageBar';
@@ -21,12 +21,12 @@ export function PlanCard() {
   const openPlan = () => navigation.navigate('Plan');
 
   if (!usage) {
-    const skeleton = (
-      <Skeleton>
-        <Card className="h-60" />
-      </Skeleton>
+    return (
+      <ResourceFallback
+        resource={usageResource}
+        skeleton={<TextCardSkeleton paragraphCount={2} />}
+      />
     );
-    return <ResourceFallback resource={usageResource} skeleton={skeleton} />;
   }
 
   if (usage.save_limit === null || usage.question_limit === null) {
@@ -55,7 +55,7 @@ export function PlanCard() {
       </View>
       <UsageBar label="Saves" count={usage.save_count} limit={usage.save_limit} />
       <UsageBar label="Questions" count={usage.question_count} limit={usage.question_limit} />
-      <Button label="Upgrade" icon="infinite" onPress={openPlan} className="mt-1" />
+      <Button isCompact label="Upgrade" icon="infinite" onPress={openPlan} />
     </Card>
   );
 }

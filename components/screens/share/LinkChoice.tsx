@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { getSource } from '../../../utils/links';
+import { getHostname, getSource } from '../../../utils/links';
 import { formatUrl, SOURCE_STYLES } from '../../items/sources';
 import { OptionRow } from '../../ui/OptionRow';
 import { Text } from '../../ui/Text';
@@ -25,7 +25,9 @@ export function LinkChoice({ urls, value, onChange }: LinkChoiceProps) {
             key={url}
             role="radio"
             icon={SOURCE_STYLES[getSource(url)].icon}
-            label={formatUrl(url)}
+            label={getHostname(url)}
+            description={formatUrl(url)}
+            accessibilityLabel={formatUrl(url)}
             isSelected={url === value}
             onPress={() => onChange(url)}
           />

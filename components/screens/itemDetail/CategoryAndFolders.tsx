@@ -5,7 +5,6 @@ import { useSetCategory } from '../../../hooks/useItems';
 import type { Category, Item } from '../../../services/api/types';
 import { CATEGORY_STYLES } from '../../items/categories';
 import { CategoryPicker } from '../../items/CategoryPicker';
-import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { ChipButton } from '../../ui/ChipButton';
 import { playSelectionHaptic } from '../../ui/haptics';
@@ -13,13 +12,12 @@ import { selectHue } from '../../ui/selectHue';
 import { showErrorToast } from '../../ui/showErrorToast';
 import { Text } from '../../ui/Text';
 
-interface OrganizeCardProps {
+interface CategoryAndFoldersProps {
   item: Item;
   isEditable: boolean;
 }
 
-/** The item's category and the folders that it is in. */
-export function OrganizeCard({ item, isEditable }: OrganizeCardProps) {
+export function CategoryAndFolders({ item, isEditable }: CategoryAndFoldersProps) {
   const navigation = useNavigation();
   const setCategory = useSetCategory(item.id);
   const { label, icon, hue } = CATEGORY_STYLES[item.category];
@@ -32,41 +30,29 @@ export function OrganizeCard({ item, isEditable }: OrganizeCardProps) {
   }
 
   return (
-    <Card className="px-4 py-2">
-      <View className="min-h-touch flex-row items-center gap-3 py-1">
-        <Text variant="label" tone="secondary" className="min-w-[72px]">
-          Category
-        </Text>
+    <View className="gap-1">
+      <View className="flex-row flex-wrap items-center gap-x-2">
         {isEditable ? (
           <CategoryPicker value={item.category} onChange={changeCategory} />
         ) : (
-          <Chip label={label} icon={icon} color={hue.light} />
+          <Chip isLarge label={label} icon={icon} color={hue.light} />
         )}
+        {item.folders.map((folder) => (
+          <ChipButton
+            key={folder.id}
+            label={folder.name}
+            icon="folder"
+            color={selectHue(folder.id).light}
+            onPress={() => navigation.navigate('FolderDetail', { folderId: folder.id })}
+          />
+        ))}
       </View>
-      {item.folders.length > 0 && (
-        <View className="flex-row items-center gap-3">
-          <Text variant="label" tone="secondary" className="min-w-[72px]">
-            Folders
-          </Text>
-          <View className="flex-1 flex-row flex-wrap gap-x-2">
-            {item.folders.map((folder) => (
-              <ChipButton
-                key={folder.id}
-                label={folder.name}
-                icon="folder"
-                color={selectHue(folder.id).light}
-                onPress={() => navigation.navigate('FolderDetail', { folderId: folder.id })}
-              />
-            ))}
-          </View>
-        </View>
-      )}
       {!isEditable && (
-        <Text variant="caption" tone="tertiary" className="py-2">
+        <Text variant="caption" tone="secondary">
           {item.owner_display_name ? `Saved by ${item.owner_display_name}. ` : ''}Only the person
           who saved it can change it.
         </Text>
       )}
-    </Card>
+    </View>
   );
 }

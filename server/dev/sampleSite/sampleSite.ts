@@ -5,7 +5,7 @@ import path from 'node:path';
 import express from 'express';
 import sharp from 'sharp';
 
-const HOST = '127.0.0.1';
+const LOOPBACK_ADDRESS = '127.0.0.1';
 const PUBLIC_DIRECTORY = path.join(import.meta.dirname, 'public');
 const COVER_DIRECTORY = path.join(import.meta.dirname, 'covers');
 const COVER_JPEG_QUALITY = 90;
@@ -37,7 +37,7 @@ export async function startSampleSite(port: number): Promise<SampleSite> {
     app.get(`/covers/${name}.jpg`, (_request, response) => void response.type('jpg').send(jpeg));
   }
 
-  const server = createServer(app).listen(port, HOST);
+  const server = createServer(app).listen(port, LOOPBACK_ADDRESS);
   await once(server, 'listening');
   const address = server.address();
   if (address === null || typeof address === 'string') {
@@ -45,7 +45,7 @@ export async function startSampleSite(port: number): Promise<SampleSite> {
   }
 
   return {
-    origin: `http://${HOST}:${address.port}`,
+    origin: `http://localhost:${address.port}`,
     async close() {
       server.close();
       server.closeAllConnections();

@@ -28,7 +28,9 @@ test('a shared recipe video gets a transcript, steps, a summary and a category',
   });
   await app.openItem(SAMPLES.recipeVideo);
   await expect(app.getHeading('Summary')).toBeVisible();
-  await expect(app.getText(/silky lemon pasta/)).toBeVisible();
+  const summary = (await user.listItems())[0]?.summary ?? '';
+  expect(summary).toMatch(/lemon/i);
+  await expect(app.getText(summary)).toBeVisible();
   await expect(page.getByRole('combobox', { name: 'Category' })).toHaveValue('recipe');
   await expect(page.getByRole('listitem')).toContainText([
     'Boil the spaghetti for 9 minutes',

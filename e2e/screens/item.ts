@@ -1,5 +1,6 @@
 import type { Item } from '../../services/api/types';
 import { SAMPLES, SHARED_FOLDER_NAME } from '../support/samples';
+import { TestUser } from '../support/testUser';
 import { getSkeleton, type OpenScreen, type ScreenContext, type Screens } from './screen';
 
 const RETRY_DELAY_MS = 120_000;
@@ -117,9 +118,12 @@ export const ITEM_SCREENS: Screens = {
     await context.app.goOffline();
     return context.app.getText('The full text will load');
   },
-  'item-deleted': async ({ app, api }) => {
-    await app.launchAs('demo');
-    await api.fail('GET /items/{id}', 404, 'not_found');
+  'item-deleted': async ({ app }) => {
+    const user = await TestUser.create();
+    const { id } = await user.saveSample(SAMPLES.travelGuide);
+    // A prefetch after the deletion would remove the card before it is tapped.
+    await Promise.all([app.page.waitForResponse(`**/items/${id}`), app.launchAs(user.name)]);
+    await user.request('DELETE /items/{id}', { path: { id } });
     await app.openItem(SAMPLES.travelGuide);
     return app.getText('This save is gone');
   },

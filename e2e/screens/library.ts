@@ -85,7 +85,7 @@ export const LIBRARY_SCREENS: Screens = {
   },
   'search-related': async ({ app }) => {
     await app.launchAs('demo');
-    await app.search('exercise routine');
+    await app.search('houseplant');
     return app.getHeading('Related');
   },
   'search-loading': async ({ app, api }) => {

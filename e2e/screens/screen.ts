@@ -18,22 +18,21 @@ export function getSkeleton(app: App): Locator {
   return app.page.getByRole('progressbar', { name: 'Loading' });
 }
 
-/** Returns a screenshot once the images have loaded and two frames in a row are equal. */
-async function captureStableFrame(page: Page): Promise<Buffer> {
+/** Waits until the images have loaded and two frames in a row are equal, spinners aside. */
+async function waitUntilStable(page: Page): Promise<void> {
+  const style = '[aria-busy=true] [role=progressbar] { visibility: hidden; }';
   await page.waitForFunction(() => [...document.images].every((image) => image.complete));
   let frame: Buffer = Buffer.alloc(0);
   await expect(async () => {
     const previousFrame = frame;
-    frame = await page.screenshot({ animations: 'disabled' });
+    frame = await page.screenshot({ type: 'jpeg', scale: 'css', style });
     expect(frame.equals(previousFrame), 'The screen has stopped changing').toBe(true);
   }).toPass({ timeout: 30_000, intervals: [100] });
-  return frame;
 }
 
-/** Opens a screen, waits until it has settled, and returns its screenshot. */
-export async function showScreen(open: OpenScreen, context: ScreenContext): Promise<Buffer> {
+export async function showScreen(open: OpenScreen, context: ScreenContext): Promise<void> {
   const element = await open(context);
   await expect(element).toBeVisible();
   await element.scrollIntoViewIfNeeded();
-  return captureStableFrame(context.app.page);
+  await waitUntilStable(context.app.page);
 }

@@ -40,6 +40,11 @@ async function provideApp(
   expect(uncaughtErrors).toEqual([]);
 }
 
+// eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
+async function provideUser({}, provide: (user: TestUser) => Promise<void>): Promise<void> {
+  await provide(await TestUser.create());
+}
+
 export const test = base.extend<DeviceOptions & Fixtures>({
   safeAreaInsets: [{ top: 47, bottom: 34 }, { option: true }],
   hasLongText: [false, { option: true }],
@@ -55,8 +60,8 @@ export const test = base.extend<DeviceOptions & Fixtures>({
   api: async ({ page, hasLongText }, provide) =>
     provide(await ApiInterceptor.install(page, hasLongText ? lengthenText : undefined)),
 
-  user: async ({}, provide) => provide(await TestUser.create()),
-  otherUser: async ({}, provide) => provide(await TestUser.create()),
+  user: provideUser,
+  otherUser: provideUser,
 });
 
 export { expect };

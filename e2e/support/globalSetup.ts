@@ -56,7 +56,7 @@ export default async function setUpServers(): Promise<() => Promise<void>> {
       api: formatOrigin(apiPort),
       noteSite: formatOrigin(noteSite.port),
       preview: formatOrigin(previewServer.port),
-      sampleSite: formatOrigin(sampleSitePort),
+      sampleSite: `http://localhost:${sampleSitePort}`,
     });
     const devServer = startDevServer({
       ...environment,

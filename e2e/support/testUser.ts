@@ -72,11 +72,19 @@ export class TestUser {
     return this.request('GET /items/{id}', { path: { id } });
   }
 
+  /** Fails as soon as the first attempt does, without waiting for the worker's retries. */
   async waitUntilReady(item: ItemSummary): Promise<Item> {
+    const hasFinishedAttempt = async () => {
+      const { status, error } = await this.getItem(item);
+      return status === 'ready' || error !== null;
+    };
     await expect
-      .poll(() => this.getItem(item), { timeout: PROCESSING_TIMEOUT_MS, intervals: [250] })
-      .toMatchObject({ status: 'ready' });
-    return this.getItem(item);
+      .poll(hasFinishedAttempt, { timeout: PROCESSING_TIMEOUT_MS, intervals: [250] })
+      .toBe(true);
+
+    const processedItem = await this.getItem(item);
+    expect(processedItem, item.url).toMatchObject({ status: 'ready', error: null });
+    return processedItem;
   }
 
   /** Saves `sample` and waits for the worker. */

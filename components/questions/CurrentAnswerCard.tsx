@@ -5,6 +5,7 @@ import type { CurrentQuestion } from '../../hooks/useQuestions';
 import { getErrorCode } from '../../services/api/apiError';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { Button } from '../ui/Button';
+import { AccentCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { LoaderRing } from '../ui/LoaderRing';
@@ -35,7 +36,7 @@ export function CurrentAnswerCard({ question, onRetry, onDismiss }: CurrentAnswe
   }
 
   return (
-    <View className="rounded-card border border-primary/30 bg-primary/10">
+    <AccentCard>
       <View className="min-h-pill flex-row items-center gap-2.5 py-1 pl-4 pr-1">
         {isStreaming ? (
           <LoaderRing label="Answering" size={18} />
@@ -67,6 +68,6 @@ export function CurrentAnswerCard({ question, onRetry, onDismiss }: CurrentAnswe
           />
         )}
       </View>
-    </View>
+    </AccentCard>
   );
 }

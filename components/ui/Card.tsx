@@ -7,6 +7,16 @@ export function Card({ className, ...props }: ViewProps) {
   return <View className={clsx(CARD_CLASSES, className)} {...props} />;
 }
 
+/** A card tinted with the primary colour, for the most important content of a screen. */
+export function AccentCard({ className, ...props }: ViewProps) {
+  return (
+    <View
+      className={clsx('rounded-card border border-primary/30 bg-primary/10', className)}
+      {...props}
+    />
+  );
+}
+
 export function PressableCard({ className, ...props }: PressableProps) {
   return (
     <Pressable

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { AccentCard } from '../../ui/Card';
 import { copyText } from '../../ui/copyText';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
@@ -12,7 +13,7 @@ interface SummaryCardProps {
 
 export function SummaryCard({ summary }: SummaryCardProps) {
   return (
-    <View className="rounded-card border border-primary/30 bg-primary/10 pb-4">
+    <AccentCard className="pb-4">
       <View className="flex-row items-center gap-2 pl-4 pr-1 pt-1">
         <Icon name="sparkles" size={16} color={textColors.accent} />
         <Text role="heading" variant="label" tone="accent" className="flex-1">
@@ -28,6 +29,6 @@ export function SummaryCard({ summary }: SummaryCardProps) {
       <Text selectable variant="reading" className="px-4">
         {summary}
       </Text>
-    </View>
+    </AccentCard>
   );
 }

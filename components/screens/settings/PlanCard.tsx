@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useEntitlement } from '../../../hooks/useBilling';
 import { useUsage } from '../../../hooks/useUsage';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
+import { AccentCard, Card } from '../../ui/Card';
 import { OptionRow } from '../../ui/OptionRow';
 import { ResourceFallback } from '../../ui/ResourceFallback';
 import { TextCardSkeleton } from '../../ui/Skeleton';
@@ -31,7 +31,7 @@ export function PlanCard() {
 
   if (usage.save_limit === null || usage.question_limit === null) {
     return (
-      <View className="rounded-card border border-primary/30 bg-primary/10 px-4 py-1.5">
+      <AccentCard className="px-4 py-1.5">
         <OptionRow
           hasChevron
           icon="infinite"
@@ -39,7 +39,7 @@ export function PlanCard() {
           description={entitlement?.pro ? formatEntitlement(entitlement) : 'No weekly limits'}
           onPress={openPlan}
         />
-      </View>
+      </AccentCard>
     );
   }
 

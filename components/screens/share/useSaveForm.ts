@@ -16,7 +16,7 @@ export function useSaveForm(onDone: () => void) {
 
   async function save(link: Omit<SaveLinkInput, 'folderId'>): Promise<void> {
     Keyboard.dismiss();
-    // The sheet may be closed before the request ends, and a failure must still be reported.
+    // A toast, not an inline error: the user can close the sheet before the request ends.
     try {
       const outcome = await saveLink.mutateAsync({ ...link, folderId });
       if (outcome.type === 'limitReached') return playWarningHaptic();

@@ -1,16 +1,15 @@
-import { getSampleUrl, SAMPLES } from '../support/samples';
+import { SAMPLES } from '../support/samples';
 import { TestUser } from '../support/testUser';
 import type { ScreenContext, Screens } from './screen';
 
-/** The sheet only displays these links. No state sends one to the server. */
+/** For display only: saving one of these links would make the worker look up its host. */
 const POST_URL = 'https://www.instagram.com/reel/C0000000000/';
 const BLOG_URL = 'https://blog.example/recipes/miso-glazed-aubergine';
 
 export async function sharePastLimit({ app, api }: ScreenContext): Promise<void> {
   await api.fail('POST /items', 402, 'save_limit_reached');
   await app.launchAs('demo');
-  await app.receiveShare(BLOG_URL, 'Miso-glazed aubergine');
-  await app.getButton('Save').click();
+  await app.shareAndSave(SAMPLES.travelGuide);
 }
 
 export const SHARE_SCREENS: Screens = {
@@ -25,8 +24,7 @@ export const SHARE_SCREENS: Screens = {
   'share-saving': async ({ app, api }) => {
     await api.stall('POST /items');
     await app.launchAs('demo');
-    await app.receiveShare(BLOG_URL);
-    await app.getButton('Save').click();
+    await app.shareAndSave(SAMPLES.travelGuide);
     return app.page.getByRole('button', { name: 'Save', disabled: true });
   },
   'share-saved': async ({ app }) => {
@@ -57,8 +55,7 @@ export const SHARE_SCREENS: Screens = {
     await app.launchAs('demo');
     await app.getCard(SAMPLES.recipeVideo.title).waitFor();
     await app.goOffline();
-    await app.receiveShare(getSampleUrl(SAMPLES.guestRecipe), SAMPLES.guestRecipe.title);
-    await app.getButton('Save').click();
+    await app.shareAndSave(SAMPLES.travelGuide);
     return app.getText('Waiting for connection');
   },
   'add-link': async ({ app }) => {

@@ -36,6 +36,8 @@ async function provideApp(
 
   await provide(new App(page));
 
+  // Removing the routes releases stalled requests, which must not reach the server.
+  await page.context().setOffline(true);
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   expect(uncaughtErrors).toEqual([]);
 }

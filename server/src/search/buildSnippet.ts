@@ -7,6 +7,8 @@ import type { Snippet } from './searchSchemas.js';
 const SNIPPET_LENGTH = 140;
 /** The app shows two lines, so the first match must come early. */
 const LEADING_CONTEXT_LENGTH = 30;
+/** How far past a field's first match a better passage is sought. */
+const SCAN_LENGTH = 4_000;
 const ELLIPSIS = '…';
 
 /** In order of preference. */
@@ -18,7 +20,11 @@ type SnippetSource = Pick<ItemWithText, (typeof FIELDS)[number]>;
 function findBestWindow(text: string, lexemes: ReadonlySet<string>, maxLexemeCount: number) {
   let window: Token[] = [];
   let best = { start: 0, lexemeCount: 0 };
-  for (const match of findMatches(text, lexemes)) {
+  let scanEnd = text.length;
+  for (const match of tokenizeWithVariants(text)) {
+    if (match.start > scanEnd) break;
+    if (!lexemes.has(toLexeme(match.word))) continue;
+    scanEnd = Math.min(scanEnd, match.start + SCAN_LENGTH);
     const minStart = match.end - (SNIPPET_LENGTH - LEADING_CONTEXT_LENGTH);
     window = [...window.filter(({ start }) => start >= minStart), match];
     const lexemeCount = new Set(window.map(({ word }) => toLexeme(word))).size;
@@ -26,12 +32,6 @@ function findBestWindow(text: string, lexemes: ReadonlySet<string>, maxLexemeCou
     if (lexemeCount >= maxLexemeCount) break;
   }
   return best;
-}
-
-function* findMatches(text: string, lexemes: ReadonlySet<string>): Generator<Token> {
-  for (const token of tokenizeWithVariants(text)) {
-    if (lexemes.has(toLexeme(token.word))) yield token;
-  }
 }
 
 /** Starts at a line or a sentence where one is near, and else at a word. */
@@ -60,9 +60,9 @@ function cutExcerpt(text: string, matchStart: number): string {
 
 function listHighlights(text: string, lexemes: ReadonlySet<string>): Snippet['highlights'] {
   const highlights: Snippet['highlights'] = [];
-  const matches = [...findMatches(text, lexemes)].sort(
-    (first, second) => first.start - second.start,
-  );
+  const matches = [...tokenizeWithVariants(text)]
+    .filter(({ word }) => lexemes.has(toLexeme(word)))
+    .sort((first, second) => first.start - second.start);
   for (const { start, end } of matches) {
     const previous = highlights.at(-1);
     if (previous && start <= previous.end) previous.end = Math.max(previous.end, end);

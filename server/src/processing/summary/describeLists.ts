@@ -6,6 +6,7 @@ import {
   splitSentences,
   toSentence,
 } from '../../search/language/sentences.js';
+import { listWords } from '../../search/language/tokenize.js';
 import { STOP_WORDS } from '../../search/language/wordLists.js';
 import { isOriginTitle, normalizeCapitals } from './deriveTitle.js';
 
@@ -13,7 +14,7 @@ const MAX_INGREDIENT_COUNT = 5;
 const MAX_NAME_WORD_COUNT = 4;
 const MAX_SUBJECT_WORD_COUNT = 8;
 const MAX_LIST_WORD_COUNT = 36;
-const MIN_ENGLISH_SHARE = 0.6;
+const MIN_ENGLISH_SHARE = 0.5;
 const STAPLE_PATTERN =
   /\b(?:salt|water|black pepper|oil|baking (?:soda|powder))\b|^pepper$|^serv(?:es|ings?)$/;
 
@@ -32,23 +33,24 @@ export function takeLeadingEntries(entries: string[]): string[] {
   return entries.filter((entry) => (wordCount += countWords(entry)) <= MAX_LIST_WORD_COUNT);
 }
 
-/** False for what is left of a line such as "creamy, salted peanut butter" or "juice of 1 lime". */
-function isNounPhrase(name: string): boolean {
+/** Returns no name for "creamy, salted peanut butter" or "juice of 1 lime", where it is cut short. */
+function findCompleteName(line: string): string | undefined {
+  const name = getIngredientName(line);
   const words = name.split(' ');
-  if (words.length > MAX_NAME_WORD_COUNT || !/^\p{L}[\p{L} '’/-]+$/u.test(name)) return false;
-  return words.length > 1
-    ? !STOP_WORDS.has(words.at(-1) ?? '')
-    : !findModifiers(['the', name]).has(name);
+  if (words.length > MAX_NAME_WORD_COUNT || !/^\p{L}[\p{L} '’/-]+$/u.test(name)) return undefined;
+  if (words.length > 1) return STOP_WORDS.has(words.at(-1) ?? '') ? undefined : name;
+  const isContinued = [`${name},`, `${name} or `].some((text) => line.toLowerCase().includes(text));
+  return isContinued && findModifiers(['the', name]).has(name) ? undefined : name;
 }
 
 /** Returns "linguine, lemons and parmesan", or "9 ingredients" for a recipe in another language. */
-export function describeIngredients({ ingredients }: Lists): string {
+export function describeIngredients({ ingredients, steps }: Lists): string {
   const lines = ingredients.filter((line) => !line.endsWith(':'));
   const names = lines
-    .map(getIngredientName)
-    .filter((name) => isNounPhrase(name) && !STAPLE_PATTERN.test(name));
-  const words = names.flatMap((name) => name.split(/[ -]/));
-  const isEnglish = words.filter(isEnglishWord).length > words.length * MIN_ENGLISH_SHARE;
+    .flatMap((line) => findCompleteName(line) ?? [])
+    .filter((name) => !STAPLE_PATTERN.test(name));
+  const words = listWords([...names, ...steps].join(' ')).filter((word) => /^\p{L}{4}/u.test(word));
+  const isEnglish = words.filter(isEnglishWord).length >= words.length * MIN_ENGLISH_SHARE;
   if (!isEnglish || names.length < 2) return `${lines.length} ingredients`;
   return joinAsList([...new Set(names)].slice(0, MAX_INGREDIENT_COUNT));
 }

@@ -73,6 +73,7 @@ export async function answerQuestion(
     kind,
     terms: retrieval.terms,
     answerType: findAnswerType(query.words),
+    focusWord: /^(?:what|which) (\w+)/.exec(query.words.join(' '))?.[1],
   });
   return passages.length > 0 ? { introduction: null, passages } : NOT_FOUND;
 }

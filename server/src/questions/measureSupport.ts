@@ -6,24 +6,21 @@ import { measureProximity, mentionsTerm } from './scoreSentences.js';
 import type { Source } from './sources.js';
 
 /** A missing name rules an item out sooner than another missing word: "wine bar in Paris". */
-const MISSING_NAME_FACTOR = 1.6;
+const MISSING_NAME_PENALTY = 0.6;
 /** The part of a term's weight that it earns anywhere in the item, however far from the rest. */
 const DISTANT_TERM_WEIGHT = 0.5;
 
 /** Returns the share of the question's weight that the item matches, from 0 to 1. */
 export function measureItemSupport(
   terms: WeightedTerm[],
-  { matchedTerms }: RankedItem,
+  { matchedTerms, coverage }: RankedItem,
   names: ReadonlySet<string>,
 ): number {
-  let matchedShare = 0;
-  let missingShare = 0;
-  for (const term of terms) {
-    const isName = names.has(term.word) || !isEnglishWord(term.replacement ?? term.word);
-    if (matchedTerms.includes(term)) matchedShare += term.share;
-    else missingShare += term.share * (isName ? MISSING_NAME_FACTOR : 1);
-  }
-  return matchedShare / (matchedShare + missingShare);
+  const missingNameShare = terms
+    .filter((term) => !matchedTerms.includes(term))
+    .filter((term) => names.has(term.word) || !isEnglishWord(term.replacement ?? term.word))
+    .reduce((sum, { share }) => sum + share, 0);
+  return coverage / (1 + MISSING_NAME_PENALTY * missingNameShare);
 }
 
 /**

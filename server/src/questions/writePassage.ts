@@ -21,6 +21,8 @@ const SOURCE_NAMES = { instagram: 'Instagram', tiktok: 'TikTok', x: 'X' };
 
 export interface PassageRequest extends SentenceRequest {
   kind: QuestionKind;
+  /** "Angle" in "what angle": it names the kind of answer, so the item need not contain it. */
+  focusWord?: string;
   isFirst: boolean;
 }
 
@@ -129,10 +131,12 @@ export function writePassage(source: SupportedSource, request: PassageRequest): 
     selectSentences(source, { ...request, terms: [...terms, ...labelTerms] }).join(' ');
   const writeProse = () => {
     if (hasDetailTerms) return writeDetail();
-    return INSTRUCTION_CATEGORIES.has(source.category) || source.support === 1
+    return INSTRUCTION_CATEGORIES.has(source.category) || source.missingTerms.length === 0
       ? writeOpening(source, maxWordCount)
       : '';
   };
+  const isSubject = ({ word, importance }: QueryTerm) =>
+    importance === IMPORTANCE.noun && word !== request.focusWord;
   switch (kind) {
     case 'ingredients':
     case 'steps':
@@ -147,7 +151,7 @@ export function writePassage(source: SupportedSource, request: PassageRequest): 
     case 'detail':
       if (hasDetailTerms || answerType?.isReliable) return writeDetail();
       // Only the title matches: "how many calories in the pasta", where the item gives none.
-      if (source.missingTerms.some((term) => term.importance === IMPORTANCE.noun)) return '';
+      if (source.missingTerms.some(isSubject)) return '';
       return answerType ? writeDetail() : writeOverview(source, request);
   }
 }

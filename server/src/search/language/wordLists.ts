@@ -41,7 +41,7 @@ export const GENERIC_WORDS: ReadonlySet<string> = new Set(
   parseWords(`
     address amount best called cost costs date direction directions dude equipment get getting girl go goes
     good guy idea ideas ingredient ingredients instruction instructions kind lady list long made
-    make man method name need needed often one ones person price quantity sort step steps take
+    make man method name need needed often one ones person price quantity rid sort step steps take
     takes temp temperature time tip tips type use used want way ways woman
   `),
 );

@@ -33,7 +33,11 @@ export function FolderPickerSheet({ item, onClose }: FolderPickerSheetProps) {
           {folders.data?.map((folder) => (
             <FolderOption key={folder.id} folder={folder} item={item} />
           ))}
-          <ResourceFallback resource={folders} skeleton={<TextCardSkeleton />} />
+          <ResourceFallback
+            resource={folders}
+            sectionName="your folders"
+            skeleton={<TextCardSkeleton />}
+          />
         </View>
         <Button label="Done" onPress={onClose} />
       </Sheet>

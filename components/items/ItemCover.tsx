@@ -24,7 +24,7 @@ export function ItemCover({ item, isLarge = false }: ItemCoverProps) {
     item.status === 'ready' ? CATEGORY_STYLES[item.category] : SOURCE_STYLES[item.source];
   const [isPortrait, setIsPortrait] = useState(false);
   const iconSize = isLarge ? 56 : 32;
-  const isProcessing = isInProgress(item);
+  const isProcessing = isInProgress(item) && item.next_attempt_at === null;
   const imageProps = {
     accessibilityLabel: '',
     source: item.thumbnail_url,

@@ -11,7 +11,7 @@ import { textColors } from '../ui/theme';
 import { CATEGORY_STYLES } from './categories';
 import { ItemCover } from './ItemCover';
 import { ItemMetadata } from './ItemMetadata';
-import { formatSource } from './sources';
+import { formatSource, formatTitle } from './sources';
 
 /** An item has no meaningful category until it is ready, so the badge shows its status instead. */
 function getBadge(item: ItemSummary): { label: string; icon: IconName; color: string } {
@@ -26,7 +26,7 @@ function getBadge(item: ItemSummary): { label: string; icon: IconName; color: st
 /** Returns the accessible name of a card that shows `item`. */
 export function describeItem(item: ItemSummary): string {
   const date = formatRelativeDate(item.created_at);
-  return [item.title, getBadge(item).label, formatSource(item), date].join(', ');
+  return [formatTitle(item), getBadge(item).label, formatSource(item), date].join(', ');
 }
 
 interface ItemPreviewProps {
@@ -38,7 +38,7 @@ interface ItemPreviewProps {
 }
 
 /** The content of an item's card: cover, title, source, date and badge. */
-export function ItemPreview({ item, title = item.title, note }: ItemPreviewProps) {
+export function ItemPreview({ item, title = formatTitle(item), note }: ItemPreviewProps) {
   return (
     <View className="min-h-28 flex-row">
       <View className="w-[30%] max-w-32">

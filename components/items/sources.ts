@@ -23,3 +23,8 @@ export function formatItemType({ source, kind }: ItemSummary): string {
 export function formatUrl(url: string): string {
   return url.replace(/^https?:\/\/(?:www\.)?/, '');
 }
+
+/** An unprocessed link is titled with its hostname, and its path tells more than that. */
+export function formatTitle({ title, url }: ItemSummary): string {
+  return title === getHostname(url) ? formatUrl(url) : title;
+}

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -36,7 +37,7 @@ export function Notice({ tone, title, message, icon = NOTICE_ICONS[tone], childr
         accessible
         role={tone === 'danger' ? 'alert' : 'status'}
         aria-live="polite"
-        className="flex-row gap-2.5"
+        className={clsx('flex-row gap-2.5', !message && 'items-center')}
       >
         <Icon name={icon} size={19} color={textColors[tone]} />
         <View className="flex-1 gap-0.5">

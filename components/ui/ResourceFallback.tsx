@@ -4,12 +4,15 @@ import type { Resource } from '../../hooks/useResource';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { Notice } from './Notice';
 import { CardListSkeleton } from './Skeleton';
 
 interface ResourceFallbackProps {
   resource: Resource<unknown>;
   skeleton?: ReactNode;
   notFoundState?: ReactNode;
+  /** Names the resource when it is only part of a screen. A failure then shows as a notice. */
+  sectionName?: string;
 }
 
 /** Renders the loading, offline, not-found or error state of a resource, and nothing once ready. */
@@ -17,6 +20,7 @@ export function ResourceFallback({
   resource,
   skeleton = <CardListSkeleton />,
   notFoundState,
+  sectionName,
 }: ResourceFallbackProps) {
   if (resource.status === 'ready') return null;
   if (resource.status === 'loading') return skeleton;
@@ -24,6 +28,7 @@ export function ResourceFallback({
 
   const retryButton = (
     <Button
+      isCompact={sectionName !== undefined}
       label="Retry"
       icon="refresh"
       variant="secondary"
@@ -31,6 +36,18 @@ export function ResourceFallback({
       onPress={resource.refresh}
     />
   );
+
+  if (sectionName) {
+    return (
+      <Notice
+        tone="warning"
+        title={`Couldn’t load ${sectionName}`}
+        message={getErrorMessage(resource.error)}
+      >
+        {retryButton}
+      </Notice>
+    );
+  }
 
   return resource.status === 'offline' ? (
     <EmptyState

@@ -63,7 +63,11 @@ export function AskScreen({ navigation }: TabScreenProps<'Ask'>) {
     }
     if (history.status !== 'ready') {
       return (
-        <ResourceFallback resource={history} skeleton={<TextCardSkeleton paragraphCount={2} />} />
+        <ResourceFallback
+          resource={history}
+          sectionName="your history"
+          skeleton={<TextCardSkeleton paragraphCount={2} />}
+        />
       );
     }
     if (readyItemCount !== 0) return null;

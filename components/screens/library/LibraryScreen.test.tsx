@@ -69,6 +69,13 @@ describe('list', () => {
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
   });
 
+  test('shows the path of a link that has no title yet', async () => {
+    api.addItem({ url: 'https://blog.example/soup', title: 'blog.example', status: 'queued' });
+    await renderApp({ api });
+
+    expect(await screen.findByText('blog.example/soup')).toBeOnTheScreen();
+  });
+
   test('shows only the selected category', async () => {
     api.addItem({ title: 'Lemon pasta', category: 'recipe' });
     api.addItem({ title: 'Lisbon guide', category: 'travel' });

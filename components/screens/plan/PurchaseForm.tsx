@@ -26,7 +26,13 @@ export function PurchaseForm() {
   const [selectedId, setSelectedId] = useState<ProductId>('yearly');
 
   if (products.status !== 'ready') {
-    return <ResourceFallback resource={products} skeleton={<TextCardSkeleton />} />;
+    return (
+      <ResourceFallback
+        resource={products}
+        sectionName="the prices"
+        skeleton={<TextCardSkeleton />}
+      />
+    );
   }
 
   const selectedProduct = products.data.find(({ id }) => id === selectedId) ?? products.data[0];

@@ -24,6 +24,7 @@ export function PlanCard() {
     return (
       <ResourceFallback
         resource={usageResource}
+        sectionName="your plan"
         skeleton={<TextCardSkeleton paragraphCount={2} />}
       />
     );

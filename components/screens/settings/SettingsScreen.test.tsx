@@ -28,6 +28,14 @@ test('shows this week’s usage', async () => {
   expect(screen.getByText('7/20')).toBeOnTheScreen();
 });
 
+test('keeps the account actions when usage cannot be loaded', async () => {
+  api.fail('GET /usage', 'rate_limited');
+  await openSettings();
+
+  expect(await screen.findByText('Couldn’t load your plan')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
+});
+
 test('shows no counters on Pro', async () => {
   api.entitlement = { pro: true, product: 'yearly', expires_at: null };
   await openSettings();

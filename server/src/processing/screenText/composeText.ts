@@ -1,5 +1,6 @@
 import { groupBlocks } from './groupBlocks.js';
 import { joinWrappedRows } from './joinWrappedRows.js';
+import { markMissingQuantity } from './quantities.js';
 import { sortSteps } from './stepNumbers.js';
 import { isSamePosition, type TextRow } from './textBox.js';
 import { toComparisonKey } from './textSimilarity.js';
@@ -37,7 +38,7 @@ function layOutLines(sample: TextRow[]): Line[] {
   return groupBlocks(sample)
     .flatMap(joinWrappedRows)
     .map((rows) => {
-      const text = rows.map((row) => row.text).join(' ');
+      const text = markMissingQuantity(rows.map((row) => row.text).join(' '));
       return { text, key: toComparisonKey(text), rows };
     })
     .filter(({ key }) => key.length >= MIN_KEY_LENGTH || SHORT_QUANTITY.test(key));

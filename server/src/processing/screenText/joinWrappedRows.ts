@@ -11,6 +11,7 @@ const ENDS_MID_PHRASE = /(?:[,&]| (?:a|an|and|at|by|for|from|into|of|or|the|to|u
 const HAS_LOWER_CASE_WORD = /(?:^| )\p{Ll}{4}/u;
 /** Rows with fewer words on average are the entries of a list. */
 const MIN_PARAGRAPH_WORDS_PER_ROW = 3;
+const MAX_TITLE_ROW_COUNT = 3;
 /** Allows for the error of estimating a word's width from its length. */
 const WRAP_WIDTH_TOLERANCE = 0.9;
 
@@ -34,7 +35,9 @@ export function joinWrappedRows(block: TextRow[]): TextRow[][] {
       return startsWithLowerCase || isMarkerOnly || (isWrapped && !ENDS_SENTENCE.test(above.text));
     }
     if (isList || !isWrapped || ENDS_SENTENCE.test(above.text)) return false;
-    return startsWithLowerCase || isWrappedTitle(above, row);
+    return (
+      startsWithLowerCase || (block.length <= MAX_TITLE_ROW_COUNT && isWrappedTitle(above, row))
+    );
   }
 
   for (const row of block) {

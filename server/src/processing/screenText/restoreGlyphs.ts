@@ -6,9 +6,10 @@ const SYMBOL_STEP_THRESHOLD = 0.3;
 /** A run's summed probability, in steps, below which it is ignored and below which it is marked. */
 const MIN_SYMBOL_EVIDENCE = 0.9;
 const MIN_CERTAIN_EVIDENCE = 1.2;
-/** The share of a run's evidence that one symbol needs. Otherwise the glyph is marked as unknown. */
-const MIN_SYMBOL_SHARE = 0.8;
+/** The share of a run's score that one symbol needs. Otherwise the glyph is marked as unknown. */
+const MIN_SYMBOL_SHARE = 0.9;
 const MIN_CONFIRMED_SYMBOL_SHARE = 0.5;
+const PROBABILITY_FLOOR = 0.001;
 const UNKNOWN_SYMBOL = { character: UNKNOWN_GLYPH, probability: 0 };
 const MIN_MARK_PROBABILITY = 0.9;
 const FRACTION = /\p{No}/u;
@@ -100,10 +101,11 @@ function replaceRun(characters: DecodedCharacter[], run: SymbolRun): DecodedChar
   if (FRACTION.test(symbol.character)) {
     const [next] = after;
     if (next?.stepIndex === run.lastStep + 1 && FRACTION_PART.test(next.character)) after.shift();
-    // The numerator's digit just before a fraction may be that numerator or a whole number.
+    // A lone 1 that touches ½ may be its numerator or a whole number.
     const previous = before.at(-1);
-    const [numerator] = toAsciiFraction(symbol.character);
-    if (previous?.stepIndex === run.firstStep - 1 && previous.character === numerator) {
+    const [numerator = ''] = toAsciiFraction(symbol.character);
+    const isTouching = previous?.stepIndex === run.firstStep - 1;
+    if (isTouching && previous.character === numerator && !replacedText.startsWith(numerator)) {
       before.pop();
       symbol = UNKNOWN_SYMBOL;
     }
@@ -113,9 +115,20 @@ function replaceRun(characters: DecodedCharacter[], run: SymbolRun): DecodedChar
 
 function identifySymbol({ steps }: SymbolRun, replacedText: string) {
   const evidence = sumProbabilities(steps, SYMBOLS);
-  const candidates = SYMBOLS.map((character) => ({
+  // The ends of a run show only a numerator or a denominator, so the steps' opinions multiply.
+  const scores = SYMBOLS.map((character) => {
+    const logSum = steps.reduce((sum, step) => {
+      const weight = sumProbabilities([step], SYMBOLS);
+      return (
+        sum + weight * Math.log(sumProbabilities([step], [character]) / weight + PROBABILITY_FLOOR)
+      );
+    }, 0);
+    return { character, score: Math.exp(logSum / evidence) };
+  });
+  const totalScore = scores.reduce((sum, { score }) => sum + score, 0);
+  const candidates = scores.map(({ character, score }) => ({
     character,
-    probability: sumProbabilities(steps, [character]) / evidence,
+    probability: score / totalScore,
   }));
   const symbol = candidates.find(({ character, probability }) => {
     // PP-OCR reads some fractions as "3/4", which is independent confirmation.

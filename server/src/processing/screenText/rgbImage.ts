@@ -2,6 +2,10 @@ import sharp, { type Sharp } from 'sharp';
 
 export const CHANNEL_COUNT = 3;
 
+/** Coprime with CHANNEL_COUNT, so that all channels are compared. */
+const COMPARISON_STRIDE = 5;
+const MAX_COMPRESSION_NOISE = 24;
+
 export interface Size {
   width: number;
   height: number;
@@ -23,4 +27,13 @@ export function fitSize({ width, height }: Size, maxPixels: number): Size {
 
 export function toSharp({ width, height, pixels }: RgbImage): Sharp {
   return sharp(pixels, { raw: { width, height, channels: CHANNEL_COUNT } });
+}
+
+/** Returns whether two frames of one size differ by no more than compression noise. */
+export function isSamePicture(first: RgbImage, second: RgbImage): boolean {
+  for (let index = 0; index < first.pixels.length; index += COMPARISON_STRIDE) {
+    const difference = (first.pixels[index] ?? 0) - (second.pixels[index] ?? 0);
+    if (Math.abs(difference) > MAX_COMPRESSION_NOISE) return false;
+  }
+  return true;
 }

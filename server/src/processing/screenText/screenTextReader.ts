@@ -1,6 +1,6 @@
 import { TaskPool } from '../../tasks/taskPool.js';
 import { groupBlocks } from './groupBlocks.js';
-import type { RgbImage } from './rgbImage.js';
+import { isSamePicture, type RgbImage } from './rgbImage.js';
 import type { ScreenTextTasks } from './screenTextTasks.js';
 import type { TextRow } from './textBox.js';
 import { countWords } from './textSimilarity.js';
@@ -35,6 +35,8 @@ export class ScreenTextReader {
     signal: AbortSignal,
   ): Promise<string | undefined> {
     const rowsBySample: TextRow[][] = [];
+    let lastRead: SampleReading | undefined;
+    // A sample is finished once the rows of the next one are known.
     let pending: SampleReading | undefined;
     const finishPending = async (nextRows: TextRow[]) => {
       if (!pending) return;
@@ -43,10 +45,15 @@ export class ScreenTextReader {
     };
 
     for await (const sample of selectSamples(frames)) {
-      const input = { image: sample.frame, detectionPixels: FRAME_DETECTION_PIXELS };
-      const rows = await this.pool.run('readImage', input, toRunOptions(signal));
-      await finishPending(rows);
-      pending = { ...sample, rows };
+      if (!lastRead || !isSamePicture(lastRead.frame, sample.frame)) {
+        const input = { image: sample.frame, detectionPixels: FRAME_DETECTION_PIXELS };
+        lastRead = {
+          ...sample,
+          rows: await this.pool.run('readImage', input, toRunOptions(signal)),
+        };
+      }
+      await finishPending(lastRead.rows);
+      pending = { ...sample, rows: lastRead.rows };
     }
     await finishPending([]);
     return this.pool.run('composeVideoText', rowsBySample, toRunOptions(signal));

@@ -3,8 +3,9 @@ import sharp from 'sharp';
 import workerpool from 'workerpool';
 import { MEDIA_PRIORITY } from '../video/ffmpeg.js';
 import { composePhotoText, composeVideoText } from './composeText.js';
+import { recognizeWithQuantity } from './quantities.js';
 import type { RgbImage } from './rgbImage.js';
-import type { TextBox, TextRow } from './textBox.js';
+import { isInside, type TextBox, type TextRow } from './textBox.js';
 import { loadTextDetector } from './textDetector.js';
 import { loadTextRecognizer } from './textRecognizer.js';
 
@@ -20,10 +21,11 @@ const recognizeText = await loadTextRecognizer();
 async function readBoxes(input: { image: RgbImage; boxes: TextBox[] }): Promise<TextRow[]> {
   const rows: TextRow[] = [];
   for (const box of input.boxes) {
-    const row = await recognizeText(input.image, box);
+    const row = await recognizeWithQuantity(recognizeText, input.image, box);
     if (row) rows.push(row);
   }
-  return rows;
+  // An extended box may have taken in a quantity that was also detected by itself.
+  return rows.filter(({ box }) => !rows.some((other) => isInside(box, other.box)));
 }
 
 async function readImage(input: { image: RgbImage; detectionPixels: number }): Promise<TextRow[]> {

@@ -15,7 +15,12 @@ export interface TextRow {
   confidence: number;
   /** The probability of the least certain character. */
   minConfidence: number;
+  /** The probability of the first identified character. */
+  firstConfidence: number;
 }
+
+/** A reading whose every character is this probable is taken at face value. */
+export const CERTAIN_CONFIDENCE = 0.9;
 
 const getLeft = (box: TextBox) => box.centerX - box.width / 2;
 const getRight = (box: TextBox) => box.centerX + box.width / 2;
@@ -32,6 +37,10 @@ export function isSameRow(first: TextBox, second: TextBox): boolean {
 export function isSamePosition(first: TextBox, second: TextBox): boolean {
   const overlap = getHorizontalOverlap(first, second);
   return isSameRow(first, second) && overlap > Math.min(first.width, second.width) / 2;
+}
+
+export function isInside(inner: TextBox, outer: TextBox): boolean {
+  return inner.width < outer.width && isSamePosition(inner, outer);
 }
 
 /** Returns the upright box that spans two boxes of one row. */

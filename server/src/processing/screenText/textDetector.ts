@@ -9,15 +9,15 @@ const MAX_SIDE = 4096;
 const PIXEL_THRESHOLD = 0.3;
 const MIN_REGION_SCORE = 0.5;
 const MIN_REGION_PIXELS = 12;
-/** The model marks a shrunk core of each row. PaddleOCR calls this factor the unclip ratio. */
-const EXPANSION_RATIO = 1.6;
+/** The model marks a shrunk core of each row, which these "unclip" ratios expand. */
+const EXPANSION_RATIOS = { width: 1.9, height: 1.6 };
 /** The axis of a region that is less elongated than this says nothing about the text direction. */
 const MIN_ELONGATION = 2.5;
 const MIN_ANGLE_RADIANS = 0.03;
 const MAX_ANGLE_RADIANS = Math.PI / 4;
 /** The widest space between two words of a row, in box heights. */
 const MAX_WORD_GAP = 0.8;
-const MAX_WORD_HEIGHT_RATIO = 1.8;
+const MAX_WORD_HEIGHT_RATIO = 2.2;
 
 interface Point {
   x: number;
@@ -59,11 +59,11 @@ function joinWordBoxes(boxes: TextBox[]): TextBox[] {
 }
 
 function isNextWord(first: TextBox, second: TextBox): boolean {
-  const minHeight = Math.min(first.height, second.height);
+  const maxHeight = Math.max(first.height, second.height);
   return (
     isSameRow(first, second) &&
-    -getHorizontalOverlap(first, second) < MAX_WORD_GAP * minHeight &&
-    Math.max(first.height, second.height) < MAX_WORD_HEIGHT_RATIO * minHeight
+    -getHorizontalOverlap(first, second) < MAX_WORD_GAP * maxHeight &&
+    maxHeight < MAX_WORD_HEIGHT_RATIO * Math.min(first.height, second.height)
   );
 }
 
@@ -105,12 +105,12 @@ function fitBox(region: Point[], pixelSize: Size): TextBox {
   const across = measureRange(points.map(({ x, y }) => y * cos - x * sin));
   const width = along.length + pixelSize.width;
   const height = across.length + pixelSize.height;
-  const margin = (EXPANSION_RATIO * width * height) / (2 * (width + height));
+  const areaPerHalfPerimeter = (width * height) / (width + height);
   return {
     centerX: along.center * cos - across.center * sin,
     centerY: along.center * sin + across.center * cos,
-    width: width + 2 * margin,
-    height: height + 2 * margin,
+    width: width + EXPANSION_RATIOS.width * areaPerHalfPerimeter,
+    height: height + EXPANSION_RATIOS.height * areaPerHalfPerimeter,
     angle,
   };
 }

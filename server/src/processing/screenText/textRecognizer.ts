@@ -81,7 +81,7 @@ export async function loadTextRecognizer(): Promise<RecognizeText> {
 
     const text = correctText(characters.map(({ character }) => character).join(''));
     const minConfidence = text.includes(UNKNOWN_GLYPH) ? 0 : Math.min(...probabilities);
-    return { box, text, confidence, minConfidence };
+    return { box, text, confidence, minConfidence, firstConfidence: probabilities[0] ?? 0 };
   };
 }
 

@@ -1,14 +1,12 @@
 import { ReadingVotes } from './readingVotes.js';
-import { isSamePosition, type TextRow } from './textBox.js';
+import { CERTAIN_CONFIDENCE, isSamePosition, type TextRow } from './textBox.js';
 import { countNumberEdits, measureDifference } from './textSimilarity.js';
 
 /** A track survives one sample in which its row was not read. */
 const MAX_SAMPLE_GAP = 2;
-/** A reading whose every character is this probable is taken at face value. */
-const CERTAIN_CONFIDENCE = 0.9;
 const MAX_CERTAIN_DIFFERENCE = 0.08;
 const MAX_UNCERTAIN_DIFFERENCE = 0.25;
-const MAX_MISREADING_DIFFERENCE = 0.35;
+const MAX_MISREADING_DIFFERENCE = 0.4;
 const MAX_MISREAD_NUMBER_EDITS = 2;
 
 /** The readings of one row of text while it stays on screen. */

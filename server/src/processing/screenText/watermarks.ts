@@ -1,5 +1,6 @@
+import { distance } from 'fastest-levenshtein';
 import { ReadingVotes } from './readingVotes.js';
-import { isSamePosition, type TextRow } from './textBox.js';
+import { CERTAIN_CONFIDENCE, isInside, isSamePosition, type TextRow } from './textBox.js';
 import { measureDifference } from './textSimilarity.js';
 
 const HANDLE = /^@ ?[\w.]{3,}$/;
@@ -17,7 +18,7 @@ export function extractWatermarks(samples: TextRow[][]): {
 } {
   const handleRows = samples.flat().filter(({ text }) => HANDLE.test(text));
   const handles: ReadingVotes[] = [];
-  for (const row of handleRows.sort((first, second) => second.confidence - first.confidence)) {
+  for (const row of handleRows.sort((first, second) => getQuality(second) - getQuality(first))) {
     const handle = handles.find(({ best }) => isReadingOf(row, best));
     if (handle) handle.addReading(row);
     else if (handles.length < MAX_HANDLE_COUNT) handles.push(new ReadingVotes(row));
@@ -31,9 +32,25 @@ export function extractWatermarks(samples: TextRow[][]): {
   };
 }
 
+/** A complete reading must come before a piece of it. */
+function getQuality({ confidence, box }: TextRow): number {
+  return confidence * box.width;
+}
+
 function isReadingOf(row: TextRow, handle: TextRow): boolean {
   const difference = measureDifference(row.text, handle.text);
-  return isSamePosition(row.box, handle.box)
-    ? difference <= MAX_DIFFERENCE_AT_SAME_POSITION
-    : row.text.startsWith('@') && difference <= MAX_DIFFERENCE_ELSEWHERE;
+  if (!isSamePosition(row.box, handle.box)) {
+    return row.text.startsWith('@') && difference <= MAX_DIFFERENCE_ELSEWHERE;
+  }
+  // Part of a watermark disappears against a light background.
+  const isPiece =
+    !row.text.includes(' ') &&
+    isInside(row.box, handle.box) &&
+    (row.minConfidence < CERTAIN_CONFIDENCE || isNearSubstring(row.text, handle.text));
+  return isPiece || difference <= MAX_DIFFERENCE_AT_SAME_POSITION;
+}
+
+function isNearSubstring(text: string, longerText: string): boolean {
+  const surplusLength = longerText.length - text.length;
+  return distance(text, longerText) - surplusLength <= MAX_DIFFERENCE_ELSEWHERE * text.length;
 }

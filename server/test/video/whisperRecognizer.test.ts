@@ -1,0 +1,48 @@
+import { describe, expect, test, vi } from 'vitest';
+import { createSpeechSource } from '../../benchmarks/video/generateVideo.js';
+import { SAMPLE_RATE_HZ } from '../../src/processing/speech/speechRecognizer.js';
+import { createWhisperRecognizer } from '../../src/processing/speech/whisperRecognizer.js';
+import { setUpReader } from './support.js';
+
+async function* generateSegment() {
+  yield new Float32Array(2 * SAMPLE_RATE_HZ);
+}
+
+/** Like sherpa-onnx, returns at most six tokens per second of input. */
+const createDecoder = (text) =>
+  vi.fn(async (samples) => {
+    const tokens = text.split(' ').slice(0, (6 * samples.length) / SAMPLE_RATE_HZ);
+    return { text: ` ${tokens.join(' ')}`, tokens };
+  });
+
+const transcribe = (decoder) =>
+  createWhisperRecognizer(decoder).transcribeSegments(generateSegment(), '');
+
+test('decodes speech of normal speed once', async () => {
+  const decoder = createDecoder('Boil the pasta.');
+  await transcribe(decoder);
+  expect(decoder).toHaveBeenCalledOnce();
+});
+
+test('loses no words of speech that exceeds the token cap', async () => {
+  const text = 'so first you take the eggs and then you whisk them up really fast with sugar';
+  expect(await transcribe(createDecoder(text))).toEqual([text]);
+});
+
+test('removes descriptions of sounds', async () => {
+  expect(await transcribe(createDecoder('[Music] Boil it. (sizzling) ♪'))).toEqual(['Boil it.']);
+});
+
+const modelDirectory = process.env.WHISPER_MODEL_DIRECTORY;
+
+describe('with the model in WHISPER_MODEL_DIRECTORY', () => {
+  const { readGenerated } = setUpReader({ speech: { engine: 'whisper', modelDirectory } });
+
+  test.runIf(modelDirectory)('transcribes a video', async () => {
+    const audioSource = createSpeechSource('Pour the water into a large pan');
+    expect(await readGenerated({ durationSeconds: 4, audioSource })).toMatchObject({
+      transcript: expect.stringMatching(/water into a large/i),
+      isLowAccuracy: false,
+    });
+  });
+});

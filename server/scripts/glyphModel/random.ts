@@ -1,4 +1,4 @@
-let state = 1;
+let state = 12_345;
 
 /** A seeded Lehmer generator, so that training is repeatable. */
 export function getRandomNumber(min = 0, max = 1): number {
@@ -14,8 +14,4 @@ export function pickRandom<Value>(values: readonly Value[]): Value {
   const value = values[getRandomInteger(0, values.length - 1)];
   if (value === undefined) throw new RangeError('values is empty');
   return value;
-}
-
-export function setSeed(seed: number): void {
-  state = seed;
 }

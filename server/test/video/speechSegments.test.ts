@@ -1,8 +1,11 @@
 import { execa } from 'execa';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createSpeechSource } from '../../benchmarks/video/generateVideo.js';
 import { SAMPLE_RATE_HZ } from '../../src/processing/speech/speechRecognizer.js';
 import { SpeechSegmenter } from '../../src/processing/speech/speechSegments.js';
+
+// This process loads onnxruntime itself.
+vi.hoisted(() => vi.stubEnv('ORT_DISABLE_TELEMETRY', '1'));
 
 const segmenter = new SpeechSegmenter();
 const SENTENCE = 'we will all be away in a warm and lonely land while you are on your own';

@@ -4,6 +4,9 @@ import { SAMPLE_RATE_HZ } from '../../src/processing/speech/speechRecognizer.js'
 import { createWhisperRecognizer } from '../../src/processing/speech/whisperRecognizer.js';
 import { setUpReader } from './support.js';
 
+// This process loads onnxruntime itself.
+vi.hoisted(() => vi.stubEnv('ORT_DISABLE_TELEMETRY', '1'));
+
 async function* generateSegment() {
   yield new Float32Array(2 * SAMPLE_RATE_HZ);
 }

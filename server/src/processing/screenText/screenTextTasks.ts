@@ -1,7 +1,6 @@
-import { setPriority } from 'node:os';
 import sharp from 'sharp';
 import workerpool from 'workerpool';
-import { MEDIA_PRIORITY } from '../video/ffmpeg.js';
+import { lowerPriority } from '../video/mediaPriority.js';
 import { composePhotoText, composeVideoText } from './composeText.js';
 import { recognizeWithQuantity } from './quantities.js';
 import type { RgbImage } from './rgbImage.js';
@@ -12,7 +11,7 @@ import { loadTextRecognizer } from './textRecognizer.js';
 /** Bounds the time that a frame full of tiny text can take. The tallest rows are read. */
 const MAX_BOX_COUNT = 150;
 
-setPriority(MEDIA_PRIORITY);
+lowerPriority();
 sharp.cache(false);
 sharp.concurrency(1);
 const detectText = await loadTextDetector();

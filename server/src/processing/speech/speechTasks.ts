@@ -1,8 +1,8 @@
-import { setPriority } from 'node:os';
 import workerpool from 'workerpool';
 import { MAX_VIDEO_SECONDS } from '../content.js';
 import { ProcessingError } from '../processingError.js';
-import { buildInputArguments, MEDIA_PRIORITY, streamFfmpegOutput } from '../video/ffmpeg.js';
+import { buildInputArguments, streamFfmpegOutput } from '../video/ffmpeg.js';
+import { lowerPriority } from '../video/mediaPriority.js';
 import { createPocketSphinxRecognizer } from './pocketSphinxRecognizer.js';
 import { SAMPLE_RATE_HZ, type SpeechOptions, type SpeechRecognizer } from './speechRecognizer.js';
 import { SpeechSegmenter } from './speechSegments.js';
@@ -20,7 +20,7 @@ interface TranscriptionInput {
   workingDirectory: string;
 }
 
-setPriority(MEDIA_PRIORITY);
+lowerPriority();
 const segmenter = new SpeechSegmenter();
 /** A process serves one MediaReader, so every task has the same speech options. */
 let recognizer: SpeechRecognizer | undefined;

@@ -1,9 +1,6 @@
-import { constants, setPriority } from 'node:os';
 import { execa } from 'execa';
 import { ProcessingError } from '../processingError.js';
-
-/** The scheduling priority of all media work, so that the API and page jobs take precedence. */
-export const MEDIA_PRIORITY = constants.priority.PRIORITY_BELOW_NORMAL;
+import { lowerPriority } from './mediaPriority.js';
 
 /** Self-contained containers only: playlists (hls, dash, concat) would open other files and URLs. */
 const ALLOWED_FORMATS = 'mov,matroska,avi,mpegts,mpeg,flv,ogg,asf,gif,mp3,aac,wav';
@@ -56,7 +53,7 @@ export async function* streamFfmpegOutput({
       reject: false,
     },
   );
-  if (ffmpeg.pid !== undefined) setPriority(ffmpeg.pid, MEDIA_PRIORITY);
+  if (ffmpeg.pid !== undefined) lowerPriority(ffmpeg.pid);
 
   try {
     let hasOutput = false;

@@ -14,6 +14,8 @@ import { formatTitle, writePassage, type PassageRequest } from './writePassage.j
 
 const MAX_QUOTED_WORD_COUNT = 70;
 
+const QUOTATION_PATTERN = /[“"][^”"]+[”"]/g;
+
 const NOT_FOUND: Answer = { introduction: NOT_FOUND_TEXT, passages: [] };
 
 function quoteSources(
@@ -46,7 +48,9 @@ export async function answerQuestion(
   const { pool } = services;
   const scope = { userId, isReadyOnly: true };
   const query = parseQuery(question);
-  const kind = classifyQuestion(query);
+  // The words of a quoted title, such as “How to…”, are not the wording of the question.
+  const wording = parseQuery(question.replace(QUOTATION_PATTERN, ' that ')).words.join(' ');
+  const kind = classifyQuestion(wording);
 
   async function listSaves(introduction: string, itemIds: string[]): Promise<Answer> {
     const items = await listItemsWithText(pool, userId, itemIds);
@@ -72,8 +76,8 @@ export async function answerQuestion(
   const passages = quoteSources(sources, {
     kind,
     terms: retrieval.terms,
-    answerType: findAnswerType(query.words),
-    focusWord: /^(?:what|which) (\w+)/.exec(query.words.join(' '))?.[1],
+    answerType: findAnswerType(wording),
+    focusWord: /^(?:what|which) (\w+)/.exec(wording)?.[1],
   });
   return passages.length > 0 ? { introduction: null, passages } : NOT_FOUND;
 }

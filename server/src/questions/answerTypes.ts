@@ -110,8 +110,7 @@ function buildCountPattern(question: string): RegExp | undefined {
   return word ? new RegExp(String.raw`${NUMBER}\S* (?:\S+ ){0,2}${word}`, 'i') : undefined;
 }
 
-export function findAnswerType(words: string[]): AnswerType | undefined {
-  const question = words.join(' ');
+export function findAnswerType(question: string): AnswerType | undefined {
   const answerType = ANSWER_TYPES.find(({ questionPattern }) => questionPattern.test(question));
   return answerType && { exactPattern: buildCountPattern(question), ...answerType };
 }

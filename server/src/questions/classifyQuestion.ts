@@ -1,5 +1,3 @@
-import type { ParsedQuery } from '../search/parseQuery.js';
-
 export type QuestionKind =
   /** "Which workouts did I save?" */
   | 'saves'
@@ -15,6 +13,8 @@ export type QuestionKind =
 
 const OWNERSHIP = String.raw`(?:(?:did|have|do) (?:i|we) (?:\w+ )?(?:saved?|have|got|bookmark(?:ed)?)|(?:i|we) (?:ve |have )?(?:saved|bookmarked|have))`;
 
+const SAVE_NOUNS = '(?:recipes|workouts|articles|products|places|trips|videos|posts|saves)';
+
 /** Matched in order against the question's folded words. */
 const KIND_PATTERNS: [QuestionKind, RegExp][] = [
   [
@@ -25,7 +25,10 @@ const KIND_PATTERNS: [QuestionKind, RegExp][] = [
     'ingredients',
     /^what (?:(?:equipment|tools|materials|supplies) )?(?:do|will|would) (?:i|you|we) need (?:for|to (?!know|do)\w+)\b/,
   ],
-  ['steps', /\b(?:steps|instructions|directions)\b|^what (?:s |is |was )the method for\b/],
+  [
+    'steps',
+    /\b(?:steps|instructions|directions)\b|^what (?:s|is|was|are|were) the (?:method|exercises|moves|stretches)\b/,
+  ],
   [
     'saves',
     new RegExp(
@@ -42,9 +45,12 @@ const KIND_PATTERNS: [QuestionKind, RegExp][] = [
   ],
   [
     'saves',
-    /^(?:what are |show me |show )?(?:my )?(?:\w+ ){0,2}(?:recipes|workouts|articles|products|places|trips|videos|saves)\b(?: (?:about|with|in|for|on|today|tonight)\b|$)/,
+    new RegExp(
+      String.raw`^(?:what are |show me |show )?(?:my )?(?:\w+ ){0,2}${SAVE_NOUNS}(?: (?:about|with|in|for|on|today|tonight)\b|$)`,
+    ),
   ],
 
+  ['saves', new RegExp(String.raw`^(?:which|what) (?:of my )?(?:\w+ )?${SAVE_NOUNS}\b`)],
   [
     'recipe',
     /^(?:what s|whats|what is|give me|show me|tell me) the (?:\w+ ){0,4}recipe\b|^(?:the )?(?:full )?recipe for\b/,
@@ -62,8 +68,8 @@ const KIND_PATTERNS: [QuestionKind, RegExp][] = [
 const INTERROGATIVE_PATTERN =
   /\b(?:what|whats|which|when|who|whom|whose|why|how)\b|^(?:\w+ )?(?:where|wheres)\b|^(?:is|are|was|were|do|does|did|can|could|should|will|has|have|name)\b/;
 
-export function classifyQuestion({ words }: ParsedQuery): QuestionKind {
-  const question = words.join(' ');
+/** `question` is the folded words of the question, joined by spaces. */
+export function classifyQuestion(question: string): QuestionKind {
   const kind = KIND_PATTERNS.find(([, pattern]) => pattern.test(question))?.[0];
   return kind ?? (INTERROGATIVE_PATTERN.test(question) ? 'detail' : 'overview');
 }

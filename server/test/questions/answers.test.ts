@@ -104,6 +104,24 @@ describe('a question for a list', () => {
     expect(sourceIds.toSorted()).toEqual([squats.id, running.id].toSorted());
   });
 
+  it('lists the saves that have an ingredient', async () => {
+    const owner = await server.signIn();
+    await addItem(owner, PASTA);
+    await addItem(owner, { ...BREAD, pageText: BREAD.pageText.replace('flour', 'butter') });
+    expect((await ask(owner, 'which recipes use butter')).sourceIds).toHaveLength(2);
+  });
+
+  it('does not read a quoted title as the wording of the question', async () => {
+    const owner = await server.signIn();
+    await addItem(owner, {
+      title: 'How long to nap: 3 steps',
+      pageText: 'Twenty minutes is enough to wake up fresh.',
+    });
+    expect((await ask(owner, 'What was “How long to nap: 3 steps” about?')).answer).toMatch(
+      /^That's/,
+    );
+  });
+
   it('lists the latest saves when it names no topic', async () => {
     expect((await ask(user, 'what did I save this week')).answer).toMatch(
       /^Here are your latest saves:\n- Musée Carnavalet \[1\]\n/,

@@ -2,11 +2,17 @@ import { collectLexemes, listWords, toLexeme } from '../../search/language/token
 import { STOP_WORDS } from '../../search/language/wordLists.js';
 
 const MIN_INFORMATIVE_LEXEME_COUNT = 4;
+const MIN_TITLE_OVERLAP = 0.4;
 
 function listContentLexemes(text: string): string[] {
   return listWords(text)
     .filter((word) => !STOP_WORDS.has(word))
     .map(toLexeme);
+}
+
+/** Whether `sentence` says what the item with this title is. */
+export function namesSubject(sentence: string, title: string): boolean {
+  return measureOverlap(title, sentence) >= MIN_TITLE_OVERLAP && !sentence.endsWith('?');
 }
 
 /** False for a text such as "worth the wait", which says nothing about the content. */

@@ -3,7 +3,7 @@ import { extractSentences, listContentSentences } from '../../search/language/pr
 import { countWords, isTerminated } from '../../search/language/sentences.js';
 import { listWords } from '../../search/language/tokenize.js';
 import type { ItemText } from '../content.js';
-import { measureOverlap } from './contentWords.js';
+import { measureOverlap, namesSubject } from './contentWords.js';
 import { describeIngredients, describeLists, describeSteps, introduce } from './describeLists.js';
 
 /** Shorter lines are headings, bylines and labels. */
@@ -14,8 +14,7 @@ const SUFFICIENT_DESCRIPTION_WORD_COUNT = 16;
 const MIN_DESCRIPTION_OVERLAP = 0.4;
 /** A description that starts with this many words of the page is an excerpt of it. */
 const EXCERPT_WORD_COUNT = 6;
-/** The share of the title's content words with which a sentence names the dish. */
-const MIN_TITLE_OVERLAP = 0.5;
+
 const PRICE_LINE_COUNT = 4;
 
 const PRICE_LINE_PATTERN =
@@ -68,9 +67,9 @@ export function listPageSentences(text: ItemText, title: string): (string | unde
     return [...prose, isDescribed ? undefined : describeSteps(lists)];
   }
   const [opening = '', ...otherSentences] = description;
-  const namesDish = measureOverlap(title, opening) >= MIN_TITLE_OVERLAP && !opening.endsWith('?');
-  if (namesDish)
+  if (namesSubject(opening, title)) {
     return [opening, `The recipe uses ${describeIngredients(lists)}`, ...otherSentences];
+  }
   const details = description.length > 0 ? description : [lead[0] ?? describeSteps(lists)];
   return [describeLists(lists, title), ...details];
 }

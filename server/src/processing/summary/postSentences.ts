@@ -7,7 +7,7 @@ import {
   toSentence,
 } from '../../search/language/sentences.js';
 import type { ItemText } from '../content.js';
-import { isInformative, measureOverlap } from './contentWords.js';
+import { isInformative, measureOverlap, namesSubject } from './contentWords.js';
 import { normalizeCapitals } from './deriveTitle.js';
 import { describeLists, describeSteps, takeLeadingEntries } from './describeLists.js';
 
@@ -47,8 +47,10 @@ export function listPostSentences(text: ItemText, title: string): (string | unde
   const spokenSentences = listSpokenSentences(text);
   const needsScreenLines = !overview && spokenSentences.length === 0;
   const hasCaption = isInformative(captionSentences.join(' '));
+  const needsOverview =
+    !hasCaption || (lists.isRecipe && !namesSubject(captionSentences[0] ?? '', title));
   return [
-    lists.isRecipe || !hasCaption ? overview : undefined,
+    needsOverview ? overview : undefined,
     ...(hasCaption ? captionSentences : []),
     ...extractSentences(text.description ?? ''),
     ...(steps ? [steps] : spokenSentences),

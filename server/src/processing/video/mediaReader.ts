@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { TaskPool } from '../../tasks/taskPool.js';
 import { MAX_VIDEO_SECONDS, type AttemptContext, type DownloadedVideo } from '../content.js';
 import { ScreenTextReader } from '../screenText/screenTextReader.js';
@@ -13,6 +14,8 @@ export { findMissingMediaTools, type MediaReaderOptions } from './mediaTools.js'
 
 /** Allows the longest video to be transcribed at half of real time on a loaded machine. */
 const SPEECH_TIMEOUT_MS = 2 * MAX_VIDEO_SECONDS * 1000;
+/** ffmpeg decodes this many frames ahead while OCR reads the current one. */
+const BUFFERED_FRAME_COUNT = 2;
 
 export interface VideoContent {
   transcript?: string;
@@ -55,7 +58,8 @@ export function createMediaReader(options: MediaReaderOptions): MediaReader {
         yield frame;
       }
     }
-    const screenText = await screenTextReader.readFrames(iterateFrames(), context.signal);
+    const bufferedFrames = Readable.from(iterateFrames(), { highWaterMark: BUFFERED_FRAME_COUNT });
+    const screenText = await screenTextReader.readFrames(bufferedFrames, context.signal);
     return { screenText, coverPath: await coverSelector.writeCover(context.workingDirectory) };
   }
 

@@ -15,3 +15,11 @@ test('uses one ready item per category', () => {
   ];
   expect(buildExampleQuestions(items)).toEqual(['What did I save about “Lisbon”?']);
 });
+
+test('shortens a long title at a word boundary', () => {
+  const title = 'The lemon pasta that everybody has been asking about all week';
+  const item = new Database().addItem({ title, category: 'recipe' });
+  expect(buildExampleQuestions([item])).toEqual([
+    'How do I make “The lemon pasta that everybody has been asking…”?',
+  ]);
+});

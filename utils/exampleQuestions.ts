@@ -14,14 +14,24 @@ const QUESTION_TEMPLATES: Record<Category, (topic: string) => string> = {
   other: (topic) => `What was ${topic} about?`,
 };
 
-/** Writes a question for the first ready item of each category that has a short enough title. */
+/** Returns the first part of `title`, cut after the last word within `MAX_TOPIC_LENGTH`. */
+function extractTopic(title: string): string {
+  const topic = title.split(/\s[-–—|·]\s|[:!?]/)[0]?.trim() ?? '';
+  if (topic.length <= MAX_TOPIC_LENGTH) return topic;
+  const words = topic
+    .slice(0, topic.lastIndexOf(' ', MAX_TOPIC_LENGTH) + 1)
+    .replace(/[\s,;]+$/, '');
+  return words && `${words}…`;
+}
+
+/** Writes a question for the first ready item of each category. */
 export function buildExampleQuestions(items: ItemSummary[]): string[] {
   const questionsByCategory = new Map<Category, string>();
 
   for (const { status, category, title } of items) {
     if (status !== 'ready' || questionsByCategory.has(category)) continue;
-    const topic = title.split(/\s[-–—|·]\s|[:!?]/)[0]?.trim();
-    if (!topic || topic.length > MAX_TOPIC_LENGTH) continue;
+    const topic = extractTopic(title);
+    if (!topic) continue;
     questionsByCategory.set(category, QUESTION_TEMPLATES[category](`“${topic}”`));
   }
   return [...questionsByCategory.values()].slice(0, EXAMPLE_COUNT);

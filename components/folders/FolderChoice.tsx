@@ -2,15 +2,12 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useFolders } from '../../hooks/useFolders';
+import { Button } from '../ui/Button';
 import { ChipButton } from '../ui/ChipButton';
 import { selectHue } from '../ui/selectHue';
 import { Text } from '../ui/Text';
-import { textColors } from '../ui/theme';
 import { isShared } from './folderText';
 import { NewFolderDialog } from './NewFolderDialog';
-
-/** Four rows and part of a fifth, which shows that the chips scroll. */
-const MAX_CHIP_AREA_HEIGHT = 200;
 
 interface FolderChoiceProps {
   /** Undefined selects no folder. */
@@ -18,21 +15,35 @@ interface FolderChoiceProps {
   onChange: (folderId: string | undefined) => void;
 }
 
-/** Selects at most one folder for a new save. */
+/** Selects at most one folder for a new save. One row keeps Save in view above the keyboard. */
 export function FolderChoice({ value, onChange }: FolderChoiceProps) {
   const folders = useFolders();
   const [isCreating, setIsCreating] = useState(false);
 
   return (
     <View>
-      <Text variant="label" tone="secondary">
-        Folder
-      </Text>
+      <View className="-mr-3.5 -mt-2 flex-row items-center justify-between">
+        <Text variant="label" tone="secondary">
+          Folder
+        </Text>
+        <Button
+          isCompact
+          label="New folder"
+          icon="add"
+          variant="text"
+          onPress={() => setIsCreating(true)}
+        />
+      </View>
       <ScrollView
-        nestedScrollEnabled
+        // A new folder is listed first, so the row returns to its start.
+        key={folders.data?.length}
+        horizontal
+        role="radiogroup"
+        aria-label="Folder"
+        showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        style={{ maxHeight: MAX_CHIP_AREA_HEIGHT }}
-        contentContainerClassName="flex-row flex-wrap gap-x-2"
+        className="-mx-5"
+        contentContainerClassName="gap-2 px-5"
       >
         <ChipButton label="No folder" isSelected={!value} onPress={() => onChange(undefined)} />
         {folders.data?.map((folder) => (
@@ -45,12 +56,6 @@ export function FolderChoice({ value, onChange }: FolderChoiceProps) {
             onPress={() => onChange(folder.id)}
           />
         ))}
-        <ChipButton
-          label="New folder"
-          icon="add"
-          color={textColors.secondary}
-          onPress={() => setIsCreating(true)}
-        />
       </ScrollView>
       {isCreating && (
         <NewFolderDialog

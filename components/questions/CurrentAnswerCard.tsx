@@ -43,7 +43,7 @@ export function CurrentAnswerCard({ question, onRetry, onDismiss }: CurrentAnswe
         ) : (
           <Icon name="sparkles" size={18} color={textColors.accent} />
         )}
-        <Text role="heading" variant="subheading" tone="accent" className="flex-1 py-2">
+        <Text role="heading" variant="subheading" tone="accent" className="flex-1 py-2 pr-2">
           {text}
         </Text>
         {!isStreaming && (

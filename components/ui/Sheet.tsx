@@ -84,7 +84,7 @@ function SheetPanel({ title, onClose, children, closeLabel = 'Close' }: SheetPro
               <View collapsable={false} className="pb-1 pl-5 pr-2 pt-2">
                 <View className="-ml-3 h-1 w-10 self-center rounded-full bg-white/20" />
                 <View className="flex-row items-center gap-2">
-                  <Text role="heading" variant="heading" numberOfLines={2} className="flex-1 py-2">
+                  <Text role="heading" variant="heading" numberOfLines={2} className="my-2 flex-1">
                     {title}
                   </Text>
                   <IconButton icon="close" label={closeLabel} onPress={onClose} />

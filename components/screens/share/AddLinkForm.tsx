@@ -45,7 +45,7 @@ export function AddLinkForm() {
     <>
       <TextField
         label="Link"
-        placeholder="A post, video or web page"
+        placeholder="Any post or page"
         value={text}
         error={error}
         onChangeText={changeText}

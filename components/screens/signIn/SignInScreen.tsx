@@ -1,4 +1,4 @@
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePendingInvite } from '../../../hooks/useInvites';
@@ -12,10 +12,8 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { hues } from '../../ui/theme';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
 import { GoogleButton } from './GoogleButton';
-
-/** Below this window height, the benefits fit only beneath a small logo. */
-const SHORT_WINDOW_HEIGHT = 700;
 
 const BENEFITS: Feature[] = [
   {
@@ -40,7 +38,7 @@ const BENEFITS: Feature[] = [
 
 export function SignInScreen() {
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const signIn = useSignIn();
 
   return (
@@ -51,7 +49,7 @@ export function SignInScreen() {
       >
         <ScrollView contentContainerClassName="grow justify-evenly gap-4 px-6 py-2">
           <View className="items-center gap-1">
-            <Logo size={height < SHORT_WINDOW_HEIGHT ? 72 : 148} />
+            <Logo size={isShortWindow ? 72 : 148} />
             <Text role="heading" variant="display">
               Tuckaway
             </Text>

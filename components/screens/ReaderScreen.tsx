@@ -51,6 +51,8 @@ export function ReaderScreen({ navigation, route }: StackScreenProps<'Reader'>) 
         }
       />
       <List
+        // The text has no controls, so a hardware keyboard needs the list itself to take focus.
+        tabIndex={0}
         data={blocks}
         renderItem={renderBlock}
         getItemType={(block) => block.type}

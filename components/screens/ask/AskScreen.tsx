@@ -75,8 +75,8 @@ export function AskScreen({ navigation }: TabScreenProps<'Ask'>) {
     return (
       <EmptyState
         icon="sparkles-outline"
-        title="Answers come from your saves"
-        message="Once a save is ready, ask for the oven temperature, the café’s name or the third step."
+        title="Answers from your saves"
+        message="Ask for the oven temperature, the café’s name or the third step."
       >
         <Button label="Paste a link" icon="link" onPress={openAddLinkSheet} />
       </EmptyState>

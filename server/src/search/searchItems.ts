@@ -10,7 +10,7 @@ import type { SearchResult } from './searchSchemas.js';
 const MAX_TEXT_RESULT_COUNT = 40;
 const MAX_RELATED_RESULT_COUNT = 12;
 /** An item with this share of the query is a text match whatever its meaning. */
-const STRONG_COVERAGE = 0.6;
+const STRONG_COVERAGE = 0.85;
 /** An item with less matches only a minor word of the query. */
 const MIN_COVERAGE = 0.25;
 const MIN_RELATED_SCORE = 0.55;

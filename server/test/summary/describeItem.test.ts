@@ -42,6 +42,13 @@ describe('summary', () => {
     );
   });
 
+  it("starts with a video's description when that names the subject", () => {
+    const description = 'A red lentil dal that cooks in one pot.';
+    expect(describeText({ description, screenText: DAL_SCREEN_TEXT }).summary).toBe(
+      `${description} Fry the onion, then simmer.`,
+    );
+  });
+
   it('leaves out greetings, hashtags and calls to follow', () => {
     const caption =
       'Hi everyone! This trail follows the cliffs to a lighthouse. Follow me for more #hiking';

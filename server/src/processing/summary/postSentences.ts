@@ -47,12 +47,14 @@ export function listPostSentences(text: ItemText, title: string): (string | unde
   const spokenSentences = listSpokenSentences(text);
   const needsScreenLines = !overview && spokenSentences.length === 0;
   const hasCaption = isInformative(captionSentences.join(' '));
-  const needsOverview =
-    !hasCaption || (lists.isRecipe && !namesSubject(captionSentences[0] ?? '', title));
+  const descriptionSentences = extractSentences(text.description ?? '');
+  const isIntroduced = hasCaption
+    ? !lists.isRecipe || namesSubject(captionSentences[0] ?? '', title)
+    : namesSubject(descriptionSentences[0] ?? '', title);
   return [
-    needsOverview ? overview : undefined,
+    isIntroduced ? undefined : overview,
     ...(hasCaption ? captionSentences : []),
-    ...extractSentences(text.description ?? ''),
+    ...descriptionSentences,
     ...(steps ? [steps] : spokenSentences),
     needsScreenLines ? describeScreenLines(screenLists.otherLines, title) : undefined,
   ];

@@ -4,11 +4,15 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { z } from 'zod';
+
 const PLATFORMS = ['android', 'ios'];
 // React Native ships the Hermes compiler for Linux on x64 only.
 const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 
-function exportBundles(outputDirectory) {
+const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+
+function exportBundles(outputDirectory: string): void {
   const options = [
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
@@ -18,16 +22,18 @@ function exportBundles(outputDirectory) {
 }
 
 /** Returns the paths of the bundle's modules, each starting with `/` for the repository root. */
-function readModulePaths(outputDirectory, platform) {
+function readModulePaths(outputDirectory: string, platform: string): string[] {
   const directory = path.join(outputDirectory, '_expo', 'static', 'js', platform);
   return readdirSync(directory)
     .filter((fileName) => fileName.endsWith('.map'))
     .flatMap(
-      (fileName) => JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')).sources,
+      (fileName) =>
+        sourceMapSchema.parse(JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')))
+          .sources,
     );
 }
 
-function checkBundle(platform, modulePaths) {
+function checkBundle(platform: string, modulePaths: string[]): void {
   if (!modulePaths.includes('/index.ts')) {
     throw new Error(`The ${platform} source map does not list /index.ts, so it cannot be checked`);
   }

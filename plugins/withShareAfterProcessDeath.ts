@@ -1,4 +1,5 @@
-const { CodeGenerator, withMainActivity } = require('expo/config-plugins');
+import type { ExpoConfig } from 'expo/config';
+import { CodeGenerator, withMainActivity } from 'expo/config-plugins';
 
 const INSERTIONS = [
   {
@@ -34,7 +35,7 @@ import expo.modules.shareintent.ExpoShareIntentSingleton`,
  * expo-share-intent then delivers the old share again and loses the new one. This plugin makes
  * MainActivity ignore the old share and hold the new one until JavaScript asks for it.
  */
-module.exports = function withShareAfterProcessDeath(config) {
+export default function withShareAfterProcessDeath(config: ExpoConfig): ExpoConfig {
   return withMainActivity(config, (modConfig) => {
     modConfig.modResults.contents = INSERTIONS.reduce(
       (src, insertion) =>
@@ -43,4 +44,4 @@ module.exports = function withShareAfterProcessDeath(config) {
     );
     return modConfig;
   });
-};
+}

@@ -36,7 +36,7 @@ export const PROCESSING_NOTICES: Record<
 /** Returns a warning about the accuracy of one of the item's texts, if there is reason for one. */
 export function getTextCaveat(item: Item, field: TextSectionField): string | null {
   if (field === 'transcript' && item.processing_notice === 'low_accuracy_transcript') {
-    return 'The transcript may have mistakes. Check amounts and names against the original.';
+    return 'Rough transcript: it may have mistakes. Check amounts and names against the original.';
   }
   if (field === 'screen_text' && item.screen_text?.includes('[?]')) {
     return '[?] marks a character that couldn’t be read. Check the original.';

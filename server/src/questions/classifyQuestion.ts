@@ -27,7 +27,7 @@ const KIND_PATTERNS: [QuestionKind, RegExp][] = [
   ],
   [
     'steps',
-    /\b(?:steps|instructions|directions)\b|^what (?:s|is|was|are|were) the (?:method|exercises|moves|stretches)\b/,
+    /\b(?:steps|instructions|directions|the \w+ step|step \d+)\b|^what (?:s|is|was|are|were) the (?:method|exercises|moves|stretches)\b|^(?:what|which) (?:exercises|moves|stretches) (?:are|were) in\b/,
   ],
   [
     'saves',

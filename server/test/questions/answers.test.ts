@@ -93,11 +93,14 @@ describe('a question for a list', () => {
     });
   });
 
-  it('gives the steps', async () => {
-    expect((await ask(user, 'how do I make the lemon pasta')).answer).toBe(
-      'Steps for “Creamy lemon pasta” [1]\n1. Boil for 9 minutes\n2. Toss with butter',
-    );
-  });
+  it.each(['how do I make the lemon pasta', 'what is the second step of the lemon pasta'])(
+    'gives the steps for "%s"',
+    async (question) => {
+      expect((await ask(user, question)).answer).toBe(
+        'Steps for “Creamy lemon pasta” [1]\n1. Boil for 9 minutes\n2. Toss with butter',
+      );
+    },
+  );
 
   it('lists the saves of a category', async () => {
     const { sourceIds } = await ask(user, 'which workouts did I save');

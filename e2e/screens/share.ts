@@ -1,4 +1,4 @@
-import { SAMPLES } from '../support/samples';
+import { SAMPLES, SHARED_FOLDER_NAME } from '../support/samples';
 import { TestUser } from '../support/testUser';
 import type { ScreenContext, Screens } from './screen';
 
@@ -19,7 +19,7 @@ export const SHARE_SCREENS: Screens = {
       `Four ingredients, and so sticky 🍆 ${POST_URL}`,
       'Miso-glazed aubergine',
     );
-    return app.page.getByRole('radio', { name: 'Summer trip' });
+    return app.page.getByRole('radio', { name: SHARED_FOLDER_NAME });
   },
   'share-saving': async ({ app, api }) => {
     await api.stall('POST /items');
@@ -61,7 +61,7 @@ export const SHARE_SCREENS: Screens = {
   'add-link': async ({ app }) => {
     await app.launchAs('demo');
     await app.getButton('Add link').click();
-    return app.page.getByRole('radio', { name: 'Summer trip' });
+    return app.page.getByRole('radio', { name: SHARED_FOLDER_NAME });
   },
   'add-link-invalid': async ({ app }) => {
     await app.launchAs('demo');

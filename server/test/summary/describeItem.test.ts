@@ -49,6 +49,11 @@ describe('summary', () => {
     );
   });
 
+  it('does not call a repair with one measured material a recipe', () => {
+    const screenText = 'Fix a chair\n2 wood clamps\n50 ml glue\n1. Glue the joint\n2. Clamp it';
+    expect(describeText({ screenText }).summary).toMatch(/^Fix a chair: a guide in 2 steps/);
+  });
+
   it('leaves out greetings, hashtags and calls to follow', () => {
     const caption =
       'Hi everyone! This trail follows the cliffs to a lighthouse. Follow me for more #hiking';

@@ -35,8 +35,7 @@ export function createTextAnalyzer(embedder: TextEmbedder): TextAnalyzer {
       );
       const embedding = await embedder.embedText(embeddingText);
       signal.throwIfAborted();
-      const category =
-        text.categoryHint ?? (isRecipe ? 'recipe' : classifyItem(embedding, text.kind));
+      const category = text.categoryHint ?? classifyItem(embedding, text.kind, isRecipe);
       return { title, summary, category, searchIndex: { ...searchIndex, embedding } };
     },
     close: () => pool.close(),

@@ -14,6 +14,8 @@ const OTHER_HEADING_PATTERN = /^(?:notes?|tips?|nutrition|equipment):?$/i;
 const NUMBER = String.raw`[\d¼-¾⅐-⅞][\d¼-¾⅐-⅞.,/⁄ –-]{0,12}`;
 const FOOD_UNIT = String.raw`(?:k?g|gr|grams?|ml|l|litres?|liters?|ozs?|ounces?|lbs?|pounds?|cups?|c|tsps?|tbsps?|tbs|teaspoons?|tablespoons?|cans?|tins?|jars?|cloves?|sticks?|slices?|sprigs?|stalks?|bunch(?:es)?|pinch(?:es)?|dash(?:es)?|handfuls?|packages?|packets?|heads?|loaf|quarts?|pints?)\b\.?`;
 const MEASURE_PATTERN = new RegExp(`${NUMBER}${FOOD_UNIT}`, 'i');
+const KITCHEN_WORD_PATTERN =
+  /\b(?:ingredients|recipe|cups?|tsp|tbsp|(?:tea|table)spoons?|pinch|salt|sugar|butter|eggs?|oven|bake|blend|boil|chop|cook|fry|roast|serve|simmer|stir|whisk)\b/i;
 const QUANTITY_LINE_PATTERN = new RegExp(
   String.raw`^(?!${NUMBER}(?:s|secs?|seconds?|mins?|minutes?|hours?|days?|°|[cf]\b|ingredients?|steps?)\b)${NUMBER}\p{L}|${NUMBER}${FOOD_UNIT}$`,
   'iu',
@@ -110,6 +112,13 @@ function hasFoodMeasure(ingredients: string[]): boolean {
   return ingredients.some((line) => MEASURE_PATTERN.test(line));
 }
 
+/** Paint and glue are measured too, so a single measure needs a word from the kitchen beside it. */
+function isRecipe(text: string, ingredients: string[], stepLines: string[]): boolean {
+  const measureCount = ingredients.filter((line) => MEASURE_PATTERN.test(line)).length;
+  if (measureCount > 1 || (measureCount === 1 && KITCHEN_WORD_PATTERN.test(text))) return true;
+  return ingredients.length > 0 && stepLines.length > 0 && /\bingredients\b/i.test(text);
+}
+
 /** Finds the ingredient list and the steps in a caption, screen text or page text. */
 export function parseLists(text: string): Lists {
   const lines = cleanLines(breakInlineSteps(text)).filter(
@@ -122,9 +131,7 @@ export function parseLists(text: string): Lists {
   return {
     heading: listLines.size > 0 && otherLines[0] === lines[0] ? lines[0] : undefined,
     ingredients,
-    isRecipe:
-      hasFoodMeasure(ingredients) ||
-      (ingredients.length > 0 && stepLines.length > 0 && /\bingredients\b/i.test(text)),
+    isRecipe: isRecipe(text, ingredients, stepLines),
     steps: stepLines.map((line) => STEP_PATTERN.exec(line)?.[3] ?? line),
     otherLines,
   };

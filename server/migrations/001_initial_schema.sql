@@ -38,11 +38,6 @@ CREATE TYPE processing_notice AS ENUM (
   'video_unavailable', 'video_too_large', 'metadata_only', 'low_accuracy_transcript'
 );
 
--- A B-tree entry holds about 2,700 bytes, fewer than a URL may have.
-CREATE FUNCTION hash_url(url text) RETURNS bytea
-LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN sha256(convert_to(url, 'UTF8'));
-
 CREATE TABLE items (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   owner_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
@@ -80,7 +75,8 @@ CREATE TABLE items (
   CHECK (status <> 'failed' OR error IS NOT NULL),
   CHECK (status <> 'processing' OR heartbeat_at IS NOT NULL)
 );
-CREATE UNIQUE INDEX items_canonical_url_idx ON items (owner_id, hash_url(canonical_url));
+-- A B-tree entry holds about 2,700 bytes, fewer than a URL may have.
+CREATE UNIQUE INDEX items_canonical_url_idx ON items (owner_id, md5(canonical_url));
 CREATE INDEX items_library_idx ON items (owner_id, created_at DESC, id DESC);
 CREATE INDEX items_category_idx ON items (owner_id, category, created_at DESC, id DESC);
 CREATE INDEX items_unfinished_idx ON items (owner_id, created_at)

@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type pg from 'pg';
 import type { Database } from '../db/pool.js';
-import { queryOptionalRow, queryRow, withTransaction } from '../db/query.js';
+import { prepare, queryOptionalRow, queryRow, withTransaction } from '../db/query.js';
 import { ApiError } from '../http/apiError.js';
 
 const ACCESS_TOKEN_LIFETIME = '15 minutes';
@@ -80,10 +80,10 @@ export async function revokeSession(db: Database, refreshToken: string): Promise
 export async function findUserId(db: Database, accessToken: string): Promise<string | undefined> {
   const session = await queryOptionalRow<{ user_id: string }>(
     db,
-    `SELECT sessions.user_id
+    prepare(`SELECT sessions.user_id
      FROM session_tokens
      JOIN sessions ON sessions.id = session_tokens.session_id
-     WHERE access_token_hash = $1 AND access_expires_at > now()`,
+     WHERE access_token_hash = $1 AND access_expires_at > now()`),
     [hashToken(accessToken)],
   );
   return session?.user_id;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Database } from '../db/pool.js';
-import { queryOptionalRow } from '../db/query.js';
+import { prepare, queryOptionalRow } from '../db/query.js';
 import { orNull, timestampSchema } from '../http/commonSchemas.js';
 import { PRODUCTS, type Subscription } from './receiptVerifier.js';
 
@@ -16,9 +16,9 @@ type Entitlement = z.infer<typeof entitlementSchema>;
 export async function getEntitlement(db: Database, userId: string): Promise<Entitlement> {
   const entitlement = await queryOptionalRow<Entitlement>(
     db,
-    `SELECT pro AND coalesce(expires_at > now(), true) AS pro, product, expires_at
+    prepare(`SELECT pro AND coalesce(expires_at > now(), true) AS pro, product, expires_at
      FROM entitlements
-     WHERE user_id = $1`,
+     WHERE user_id = $1`),
     [userId],
   );
   return entitlement ?? { pro: false, product: null, expires_at: null };

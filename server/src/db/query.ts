@@ -1,9 +1,20 @@
+import { hash } from 'node:crypto';
 import type pg from 'pg';
 import type { Database } from './pool.js';
 
+type Statement = string | pg.QueryConfig;
+
+/**
+ * Names a statement, so that each connection parses and plans it once. It suits frequent statements
+ * whose best plan does not depend on their values, for which planning takes longer than running.
+ */
+export function prepare(text: string): pg.QueryConfig {
+  return { name: hash('sha1', text), text };
+}
+
 export async function queryRows<Row extends pg.QueryResultRow>(
   db: Database,
-  sql: string,
+  sql: Statement,
   values: unknown[] = [],
 ): Promise<Row[]> {
   const { rows } = await db.query<Row>(sql, values);
@@ -12,7 +23,7 @@ export async function queryRows<Row extends pg.QueryResultRow>(
 
 export async function queryOptionalRow<Row extends pg.QueryResultRow>(
   db: Database,
-  sql: string,
+  sql: Statement,
   values: unknown[] = [],
 ): Promise<Row | undefined> {
   const [row] = await queryRows<Row>(db, sql, values);
@@ -22,11 +33,11 @@ export async function queryOptionalRow<Row extends pg.QueryResultRow>(
 /** Runs a statement that always returns a row. */
 export async function queryRow<Row extends pg.QueryResultRow>(
   db: Database,
-  sql: string,
+  sql: Statement,
   values: unknown[] = [],
 ): Promise<Row> {
   const row = await queryOptionalRow<Row>(db, sql, values);
-  if (!row) throw new Error(`Expected one row and received none from: ${sql}`);
+  if (!row) throw new Error(`Expected one row and received none from ${JSON.stringify(sql)}`);
   return row;
 }
 

@@ -4,7 +4,7 @@ import { createAuthenticator } from '../auth/authenticate.js';
 import type { ApiConfig } from '../config.js';
 import { ApiError } from './apiError.js';
 import type { ApiServices } from './apiServices.js';
-import { handleError } from './errorHandler.js';
+import { createErrorHandler } from './errorHandler.js';
 import { createRateLimiters } from './rateLimits.js';
 import { createRequestLogger } from './requestLogger.js';
 import { routes } from './routes.js';
@@ -45,6 +45,6 @@ export function createApp(
   app.use((request) => {
     throw new ApiError('not_found', `No route matches ${request.method} ${request.path}`);
   });
-  app.use(handleError);
+  app.use(createErrorHandler(services.logger));
   return app;
 }

@@ -1,6 +1,7 @@
 import type { ErrorRequestHandler } from 'express';
 import { z } from 'zod';
 import { isDatabaseUnavailable, isForeignKeyViolation } from '../db/databaseErrors.js';
+import type { Logger } from '../logger.js';
 import { ApiError } from './apiError.js';
 
 /** The shape of the errors that Express and its body parser raise for a malformed request. */
@@ -22,9 +23,11 @@ export function toApiError(error: unknown): ApiError {
   return new ApiError('internal_error', 'Internal server error');
 }
 
-export const handleError: ErrorRequestHandler = (error: unknown, request, response, next) => {
-  if (response.headersSent) return next(error);
-  const { status, code, message } = toApiError(error);
-  if (status >= 500) request.log.error({ err: error }, 'Request failed');
-  response.status(status).json({ error: { code, message } });
-};
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error: unknown, _request, response, next) => {
+    if (response.headersSent) return next(error);
+    const { status, code, message } = toApiError(error);
+    if (status >= 500) logger.error({ err: error }, 'Request failed');
+    response.status(status).json({ error: { code, message } });
+  };
+}

@@ -1,5 +1,5 @@
 import type { Database } from '../db/pool.js';
-import { queryOptionalRow, queryRows } from '../db/query.js';
+import { prepare, queryOptionalRow, queryRows } from '../db/query.js';
 import { ApiError } from '../http/apiError.js';
 import { splitPage, type PageQuery } from '../http/pagination.js';
 import type { Category } from './itemEnums.js';
@@ -38,7 +38,7 @@ export async function getItem(
 ): Promise<Item> {
   const row = await queryOptionalRow<ThumbnailRow<Item>>(
     db,
-    `${SELECT_VISIBLE_ITEMS} WHERE items.id = $2`,
+    prepare(`${SELECT_VISIBLE_ITEMS} WHERE items.id = $2`),
     [userId, itemId],
   );
   if (!row) throw createItemNotFoundError(itemId);
@@ -66,13 +66,13 @@ export async function listOwnItems(
 ): Promise<ItemPage> {
   const rows = await queryRows<ItemSummaryRow>(
     db,
-    `SELECT ${ITEM_SUMMARY_COLUMNS}
+    prepare(`SELECT ${ITEM_SUMMARY_COLUMNS}
      FROM items
      WHERE owner_id = $1
        AND ($2::item_category IS NULL OR category = $2)
        AND (created_at, id) < ($3, $4)
      ORDER BY created_at DESC, id DESC
-     LIMIT $5`,
+     LIMIT $5`),
     [userId, category, cursor.timestamp, cursor.id, limit + 1],
   );
   const page = splitPage(rows, limit, (row) => ({ timestamp: row.created_at, id: row.id }));
@@ -117,7 +117,7 @@ export async function findItemIdByCanonicalUrl(
 ): Promise<string | undefined> {
   const item = await queryOptionalRow<{ id: string }>(
     db,
-    'SELECT id FROM items WHERE owner_id = $1 AND hash_url(canonical_url) = hash_url($2)',
+    'SELECT id FROM items WHERE owner_id = $1 AND md5(canonical_url) = md5($2)',
     [ownerId, canonicalUrl],
   );
   return item?.id;

@@ -1,12 +1,12 @@
 import type { Database } from '../db/pool.js';
-import { queryOptionalRow, withTransaction } from '../db/query.js';
+import { prepare, queryOptionalRow, withTransaction } from '../db/query.js';
 import { addFolderItem } from '../folders/folderItems.js';
 import { ApiError } from '../http/apiError.js';
 import type { ApiServices } from '../http/apiServices.js';
 import { parseLink, type Link } from '../links/parseLink.js';
 import { resolveShortLink } from '../links/resolveShortLink.js';
 import { selectQueue } from '../processing/jobQueue.js';
-import { buildSearchIndex, storeSearchIndex } from '../search/searchIndex.js';
+import { buildSearchIndex } from '../search/searchIndex.js';
 import { truncateText } from '../text/truncateText.js';
 import { chargeUsage } from '../usage/usage.js';
 import type { ItemKind } from './itemEnums.js';
@@ -66,17 +66,30 @@ async function insertItem(
   kind: ItemKind,
 ): Promise<string | undefined> {
   const title = buildInitialTitle(link, caption);
+  const index = buildSearchIndex({ url: link.fetchUrl, caption });
   const item = await queryOptionalRow<{ id: string }>(
     db,
-    `INSERT INTO items (
-       owner_id, url, fetch_url, canonical_url, source, kind, title, shared_caption, caption
+    prepare(`INSERT INTO items (
+       owner_id, url, fetch_url, canonical_url, source, kind, title, shared_caption, caption,
+       search_tsv, search_words, word_count
      )
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $8)
-     ON CONFLICT (owner_id, hash_url(canonical_url)) DO NOTHING
-     RETURNING id`,
-    [userId, link.url, link.fetchUrl, link.canonicalUrl, link.source, kind, title, caption],
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $8, $9, $10, $11)
+     ON CONFLICT (owner_id, md5(canonical_url)) DO NOTHING
+     RETURNING id`),
+    [
+      userId,
+      link.url,
+      link.fetchUrl,
+      link.canonicalUrl,
+      link.source,
+      kind,
+      title,
+      caption,
+      index.lexemeVector,
+      index.wordVector,
+      index.wordCount,
+    ],
   );
-  if (item) await storeSearchIndex(db, item.id, buildSearchIndex({ url: link.fetchUrl, caption }));
   return item?.id;
 }
 

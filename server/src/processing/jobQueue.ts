@@ -1,7 +1,7 @@
 import type pg from 'pg';
 import PgBoss from 'pg-boss';
 import type { Database } from '../db/pool.js';
-import { queryRow } from '../db/query.js';
+import { prepare, queryRow } from '../db/query.js';
 import type { ItemKind } from '../items/itemEnums.js';
 import type { Logger } from '../logger.js';
 
@@ -10,7 +10,7 @@ export const QUEUE_NAMES = ['pages', 'media'] as const;
 export type QueueName = (typeof QUEUE_NAMES)[number];
 
 /** Bounds the cost of computing a job's priority. */
-const MAX_BACKLOG_COUNT = 200;
+const MAX_BACKLOG_COUNT = 50;
 
 export interface ItemJob {
   itemId: string;
@@ -18,7 +18,7 @@ export interface ItemJob {
 }
 
 function adaptDatabase(db: Database): PgBoss.Db {
-  return { executeSql: (text, values) => db.query(text, values) };
+  return { executeSql: (text, values) => db.query(prepare(text), values) };
 }
 
 export async function installJobQueues(databaseUrl: string): Promise<void> {
@@ -58,7 +58,7 @@ export class JobQueue {
   ): Promise<void> {
     const item = await queryRow<{ attempt_number: number; backlog_count: number }>(
       db,
-      `UPDATE items
+      prepare(`UPDATE items
        SET status = 'queued',
            attempt_number = attempt_number + 1,
            next_attempt_at = now() + make_interval(secs => nullif($2::float, 0))
@@ -71,7 +71,7 @@ export class JobQueue {
              AND earlier.created_at < items.created_at
            LIMIT $3
          ) AS backlog
-       ) AS backlog_count`,
+       ) AS backlog_count`),
       [itemId, delaySeconds, MAX_BACKLOG_COUNT],
     );
     const job: ItemJob = { itemId, attemptNumber: item.attempt_number };

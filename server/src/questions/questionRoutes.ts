@@ -40,7 +40,7 @@ export const questionRoutes = [
     body: questionBodySchema,
     content: { type: 'text/event-stream', schema: answerEventSchema },
     errors: ['question_limit_reached'],
-    async handle({ services, userId, body, request, response }) {
+    async handle({ services, userId, body, response }) {
       const questionId = await createQuestion(services.pool, userId, body.text);
       response.set(EVENT_STREAM_HEADERS).flushHeaders();
       try {
@@ -49,9 +49,9 @@ export const questionRoutes = [
         await storeAnswer(services.pool, questionId, answer);
         sendAnswer(response, answer);
       } catch (error) {
-        request.log.error({ err: error, questionId }, 'Answering failed');
+        services.logger.error({ err: error, questionId }, 'Answering failed');
         await failQuestion(services.pool, questionId).catch((refundError: unknown) => {
-          request.log.warn({ err: refundError, questionId }, 'Refund deferred to the sweep');
+          services.logger.warn({ err: refundError, questionId }, 'Refund deferred to the sweep');
         });
         const { code, message } = toApiError(error);
         sendEvent(response, { event: 'error', data: { error: { code, message } } });

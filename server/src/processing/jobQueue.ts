@@ -1,5 +1,6 @@
 import type pg from 'pg';
 import PgBoss from 'pg-boss';
+import { StartupError } from '../config.js';
 import type { Database } from '../db/pool.js';
 import { prepare, queryRow } from '../db/query.js';
 import type { ItemKind } from '../items/itemEnums.js';
@@ -46,6 +47,9 @@ export class JobQueue {
       supervise: false,
     });
     boss.on('error', (error) => logger.error({ err: error }, 'Job queue failed'));
+    if (!(await boss.isInstalled())) {
+      throw new StartupError('The database at DATABASE_URL is empty. Run `npm run migrate`.');
+    }
     return new JobQueue(await boss.start());
   }
 

@@ -1,6 +1,7 @@
 import { execa } from 'execa';
 import supertest from 'supertest';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { replaceDatabaseName } from '../../dev/databaseAdmin.js';
 import { createScratchEnvironment } from '../../dev/scratchEnvironment.js';
 import { startLoopbackServer } from '../support/loopbackServer.js';
 import { waitUntil } from '../support/testServer.js';
@@ -51,6 +52,12 @@ test('the production API exits cleanly on SIGTERM', async () => {
 test('the production API names an invalid setting', async () => {
   const { exitCode, stderr } = await runEntry('src/api.ts', { PUBLIC_BASE_URL: 'api.example' });
   expect([exitCode, stderr]).toEqual([1, expect.stringContaining('PUBLIC_BASE_URL')]);
+});
+
+test('the production API asks for the migrations on an empty database', async () => {
+  const databaseUrl = replaceDatabaseName(scratch.environment.DATABASE_URL, 'postgres');
+  const { exitCode, stderr } = await runEntry('src/api.ts', { DATABASE_URL: databaseUrl });
+  expect([exitCode, stderr]).toEqual([1, expect.stringContaining('npm run migrate')]);
 });
 
 test('the production worker refuses to start without a media tool', async () => {

@@ -1,4 +1,4 @@
-export const MAX_FOLDER_NAME_LENGTH = 60;
+const MAX_FOLDER_NAME_LENGTH = 60;
 export const MAX_QUESTION_LENGTH = 500;
 export const MAX_QUERY_LENGTH = 500;
 

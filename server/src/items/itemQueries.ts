@@ -26,7 +26,7 @@ const SELECT_VISIBLE_ITEMS = `
     ) AS folders
   FROM visible_items($1) AS items`;
 
-export function createItemNotFoundError(itemId: string): ApiError {
+function createItemNotFoundError(itemId: string): ApiError {
   return new ApiError('not_found', `Item ${itemId} was not found`);
 }
 

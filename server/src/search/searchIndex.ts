@@ -32,7 +32,7 @@ export interface SearchIndex {
 }
 
 /** Returns the words of the host name and the path: `blog lemon pasta`. */
-export function describeUrl(url: string): string {
+function describeUrl(url: string): string {
   if (!URL.canParse(url)) return '';
   const { hostname, pathname } = new URL(url);
   const hostLabels = hostname.split('.').slice(0, -1);

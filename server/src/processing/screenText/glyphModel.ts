@@ -7,7 +7,7 @@ export const GLYPH_MODEL_URL = new URL('../../../models/glyphModel.bin', import.
 
 /** Each step is classified together with this many steps on either side. */
 const CONTEXT_STEP_COUNT = 2;
-export const INPUT_COUNT = (2 * CONTEXT_STEP_COUNT + 1) * FEATURE_COUNT;
+const INPUT_COUNT = (2 * CONTEXT_STEP_COUNT + 1) * FEATURE_COUNT;
 const HIDDEN_COUNT = 64;
 export const WEIGHT_COUNT =
   HIDDEN_COUNT * (INPUT_COUNT + 1) + GLYPH_CLASSES.length * (HIDDEN_COUNT + 1);

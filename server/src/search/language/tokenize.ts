@@ -59,7 +59,7 @@ function* tokenizeUnspacedRun(run: string, runStart: number): Generator<Token> {
 }
 
 /** Yields words, numbers and emoji. Digits and letters separate, so `200g` equals `200 g`. */
-export function* tokenize(text: string): Generator<Token> {
+function* tokenize(text: string): Generator<Token> {
   for (const { 0: match, 1: unspacedRun, index: start } of text.matchAll(TOKEN_PATTERN)) {
     if (unspacedRun) {
       yield* tokenizeUnspacedRun(unspacedRun, start);

@@ -9,6 +9,7 @@ import {
   StartupError,
   workerConfigSchema,
 } from '../src/config.js';
+import { describeConnectionError } from '../src/db/databaseErrors.js';
 import { migrateDatabase } from '../src/db/migrateDatabase.js';
 import { startApi } from '../src/http/startApi.js';
 import { createLogger } from '../src/logger.js';
@@ -30,9 +31,8 @@ const devConfigSchema = apiConfigSchema.extend({
 
 function createConnectionError(databaseUrl: string, error: unknown): StartupError {
   const { host, username } = new URL(databaseUrl);
-  const cause: unknown = error instanceof AggregateError ? error.errors[0] : error;
   return new StartupError(
-    `Cannot use PostgreSQL at ${host} as user "${username}". ${String(cause)}\n` +
+    `Cannot use PostgreSQL at ${host} as user "${username}". ${describeConnectionError(error)}\n` +
       'Start PostgreSQL, or set DATABASE_URL in the environment or in server/.env.',
   );
 }

@@ -1,5 +1,5 @@
 import { StartupError } from './config.js';
-import { isDatabaseUnavailable } from './db/databaseErrors.js';
+import { describeConnectionError, isDatabaseUnavailable } from './db/databaseErrors.js';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
@@ -10,8 +10,7 @@ export interface Service {
 function describeStartupFailure(error: unknown): string | undefined {
   if (error instanceof StartupError) return error.message;
   if (!isDatabaseUnavailable(error)) return undefined;
-  const cause: unknown = error instanceof AggregateError ? error.errors[0] : error;
-  return `Cannot connect to PostgreSQL at DATABASE_URL. ${String(cause)}`;
+  return `Cannot connect to PostgreSQL at DATABASE_URL. ${describeConnectionError(error)}`;
 }
 
 /** Starts an entry point's service, and stops it on SIGINT or SIGTERM. A one-off task has none. */

@@ -29,3 +29,8 @@ export function isDatabaseUnavailable(error: unknown): boolean {
   const hasSocketCode = 'code' in error && SOCKET_ERROR_CODES.has(String(error.code));
   return hasSocketCode || CONNECTION_MESSAGE_PATTERN.test(error.message);
 }
+
+/** A host with several addresses fails with an AggregateError, whose own message is empty. */
+export function describeConnectionError(error: unknown): string {
+  return String(error instanceof AggregateError ? error.errors[0] : error);
+}

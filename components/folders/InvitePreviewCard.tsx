@@ -14,7 +14,7 @@ import { InlineError } from '../ui/InlineError';
 import { Notice } from '../ui/Notice';
 import { selectHue } from '../ui/selectHue';
 import { Text } from '../ui/Text';
-import { showToast } from '../ui/ToastHost';
+import { showToast } from '../ui/toasts';
 
 interface InvitePreviewCardProps {
   code: string;

@@ -1,6 +1,6 @@
 import { useAddToFolder, useRemoveFromFolder, type FolderItemIds } from '../../hooks/useFolders';
 import { playSelectionHaptic } from '../ui/haptics';
-import { showErrorToast } from '../ui/showErrorToast';
+import { showErrorToast } from '../ui/toasts';
 
 /** Adds an item to a folder or removes it, and reports a failure even after unmounting. */
 export function useFolderItemToggle() {

@@ -7,9 +7,9 @@ import { Card } from '../ui/Card';
 import { requestConfirmation } from '../ui/ConfirmationHost';
 import { IconButton } from '../ui/IconButton';
 import { IconCircle } from '../ui/IconCircle';
-import { showErrorToast } from '../ui/showErrorToast';
 import { Text } from '../ui/Text';
 import { textColors } from '../ui/theme';
+import { showErrorToast } from '../ui/toasts';
 import { formatUrl } from './sources';
 import { useAnnounceSave } from './useAnnounceSave';
 

@@ -1,6 +1,6 @@
 import type { SaveOutcome } from '../../hooks/useShares';
 import { playSuccessHaptic, playWarningHaptic } from '../ui/haptics';
-import { showToast } from '../ui/ToastHost';
+import { showToast } from '../ui/toasts';
 import { useOpenItem } from './useOpenItem';
 
 /** Returns a function that tells the user how a save ended, and opens the item of a duplicate. */

@@ -11,6 +11,7 @@ import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ShareSheetHost } from '../screens/share/ShareSheetHost';
 import { Icon, type IconName } from '../ui/Icon';
+import { useToastsAboveTabBar } from '../ui/toastOffset';
 import type { StackScreenProps, TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -27,6 +28,7 @@ function createTabOptions(activeIcon: IconName, icon: IconName): BottomTabNaviga
 /** The root of the signed-in app. It stays mounted, so it also opens shares and invite links. */
 export function TabNavigator({ navigation }: StackScreenProps<'Tabs'>) {
   const { code: inviteCode, clear: clearInvite } = usePendingInvite();
+  useToastsAboveTabBar();
 
   useEffect(() => {
     if (!inviteCode) return;

@@ -1,7 +1,7 @@
 import * as Clipboard from 'expo-clipboard';
 
 import { Button } from './Button';
-import { showToast } from './ToastHost';
+import { showToast } from './toasts';
 
 interface PasteButtonProps {
   onPaste: (text: string) => void;

@@ -1,31 +1,29 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { Icon } from './Icon';
 import { NOTICE_ICONS, type NoticeTone } from './Notice';
 import { Text } from './Text';
-import { applyOpacity, colors, shadows, sizes, textColors } from './theme';
-import { BAR_HEIGHT } from './useContentPadding';
+import { applyOpacity, colors, shadows, textColors } from './theme';
+import { useToastOffset } from './toastOffset';
 
 const VISIBILITY_DURATION_MS = 3500;
-
-export function showToast(tone: NoticeTone, title: string, message?: string): void {
-  Toast.show({ type: tone, text1: title, text2: message });
-  AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
-}
 
 interface ToastCardProps extends ToastConfigParams<unknown> {
   tone: NoticeTone;
 }
 
 function ToastCard({ tone, text1, text2, isVisible }: ToastCardProps) {
+  // The library's offset is fixed when a toast is shown, but a toast can outlast its screen.
+  const marginBottom = useToastOffset();
+
   return (
     <View
+      testID="toast"
       role="status"
       aria-hidden={!isVisible}
       className="mx-4 self-stretch rounded-control"
-      style={styles.card}
+      style={[styles.card, { marginBottom }]}
     >
       <View
         className="flex-row overflow-hidden rounded-control border bg-surface"
@@ -56,14 +54,13 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost() {
-  const insets = useSafeAreaInsets();
-
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
       <Toast
         config={TOAST_CONFIG}
         position="bottom"
-        bottomOffset={insets.bottom + BAR_HEIGHT + 2 * sizes.barGap}
+        bottomOffset={0}
+        avoidKeyboard={false}
         visibilityTime={VISIBILITY_DURATION_MS}
       />
     </View>
@@ -73,5 +70,5 @@ export function ToastHost() {
 const styles = StyleSheet.create({
   // A hidden toast rests below the window's edge, where it must not extend the layout.
   layer: { overflow: 'hidden', pointerEvents: 'box-none' },
-  card: { boxShadow: shadows.floating, pointerEvents: 'none' },
+  card: { boxShadow: shadows.toast, pointerEvents: 'none' },
 });

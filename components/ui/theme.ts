@@ -103,4 +103,6 @@ export const MAX_BAR_FONT_SCALE = 1.3;
 
 export const shadows = {
   floating: `0 6px 20px ${applyOpacity(colors.black, 0.35)}`,
+  /** Wide and dark, so that a toast does not read as one of the cards beneath it. */
+  toast: `0 4px 28px 8px ${applyOpacity(colors.black, 0.6)}`,
 } as const;

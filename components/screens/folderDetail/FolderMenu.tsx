@@ -9,8 +9,7 @@ import { playWarningHaptic } from '../../ui/haptics';
 import { IconButton } from '../../ui/IconButton';
 import { OptionRow } from '../../ui/OptionRow';
 import { Sheet } from '../../ui/Sheet';
-import { showErrorToast } from '../../ui/showErrorToast';
-import { showToast } from '../../ui/ToastHost';
+import { showErrorToast, showToast } from '../../ui/toasts';
 
 const EXIT_ACTIONS = {
   owner: {

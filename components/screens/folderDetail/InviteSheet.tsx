@@ -7,9 +7,8 @@ import { Button } from '../../ui/Button';
 import { requestConfirmation } from '../../ui/ConfirmationHost';
 import { copyText } from '../../ui/copyText';
 import { Sheet } from '../../ui/Sheet';
-import { showErrorToast } from '../../ui/showErrorToast';
 import { Text } from '../../ui/Text';
-import { showToast } from '../../ui/ToastHost';
+import { showErrorToast, showToast } from '../../ui/toasts';
 
 interface InviteSheetProps {
   folder: Folder;

@@ -8,9 +8,9 @@ import { Chip } from '../../ui/Chip';
 import { requestConfirmation } from '../../ui/ConfirmationHost';
 import { IconButton } from '../../ui/IconButton';
 import { Sheet } from '../../ui/Sheet';
-import { showErrorToast } from '../../ui/showErrorToast';
 import { Text } from '../../ui/Text';
 import { textColors } from '../../ui/theme';
+import { showErrorToast } from '../../ui/toasts';
 
 interface MembersSheetProps {
   folder: Folder;

@@ -9,8 +9,8 @@ import { Chip } from '../../ui/Chip';
 import { ChipButton } from '../../ui/ChipButton';
 import { playSelectionHaptic } from '../../ui/haptics';
 import { selectHue } from '../../ui/selectHue';
-import { showErrorToast } from '../../ui/showErrorToast';
 import { Text } from '../../ui/Text';
+import { showErrorToast } from '../../ui/toasts';
 
 interface CategoryAndFoldersProps {
   item: Item;

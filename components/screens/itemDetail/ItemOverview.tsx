@@ -10,7 +10,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { formatDate } from '../../ui/formatting';
 import { Text } from '../../ui/Text';
-import { showToast } from '../../ui/ToastHost';
+import { showToast } from '../../ui/toasts';
 
 interface ItemOverviewProps {
   item: Item;

@@ -3,8 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRetryItem } from '../../../hooks/useItems';
 import { getErrorCode } from '../../../services/api/apiError';
 import { Button } from '../../ui/Button';
-import { showErrorToast } from '../../ui/showErrorToast';
-import { showToast } from '../../ui/ToastHost';
+import { showErrorToast, showToast } from '../../ui/toasts';
 
 interface RetryButtonProps {
   itemId: string;

@@ -1,6 +1,5 @@
 import { useRestorePurchases } from '../../../hooks/useBilling';
-import { showErrorToast } from '../../ui/showErrorToast';
-import { showToast } from '../../ui/ToastHost';
+import { showErrorToast, showToast } from '../../ui/toasts';
 
 /** Restores purchases and reports the outcome in a toast. */
 export function useRestoreAction() {

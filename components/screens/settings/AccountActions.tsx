@@ -7,8 +7,7 @@ import { isShared } from '../../folders/folderText';
 import { Card, Divider } from '../../ui/Card';
 import { requestConfirmation } from '../../ui/ConfirmationHost';
 import { OptionRow } from '../../ui/OptionRow';
-import { showErrorToast } from '../../ui/showErrorToast';
-import { showToast } from '../../ui/ToastHost';
+import { showErrorToast, showToast } from '../../ui/toasts';
 import { useRestoreAction } from '../plan/useRestoreAction';
 
 function describeAccountDeletion(sharedFolders: Folder[]): string {

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { useSaveLink } from '../../../hooks/useShares';
 import { useAnnounceSave } from '../../items/useAnnounceSave';
 import { playWarningHaptic } from '../../ui/haptics';
-import { showErrorToast } from '../../ui/showErrorToast';
+import { showErrorToast } from '../../ui/toasts';
 
 type SaveLinkInput = Parameters<ReturnType<typeof useSaveLink>['mutate']>[0];
 

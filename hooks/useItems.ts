@@ -53,8 +53,12 @@ export function useLibrary(category?: Category): ListResource<ItemSummary> {
   return { ...resource, refresh };
 }
 
-/** `isPartial` is true while only a list's fields are known: no long texts and no folders. */
-export function useItem(itemId: string): Resource<Item> & { isPartial: boolean } {
+export type ItemResource = Resource<Item> & {
+  /** Only a list's fields are known yet: no long texts and no folders. */
+  isPartial: boolean;
+};
+
+export function useItem(itemId: string): ItemResource {
   const { api, queryClient } = useRuntime();
   const query = useQuery(createItemQuery(api, itemId));
   const { data: item } = query;

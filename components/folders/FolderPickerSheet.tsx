@@ -35,7 +35,8 @@ export function FolderPickerSheet({ item, onClose }: FolderPickerSheetProps) {
           ))}
           <ResourceFallback
             resource={folders}
-            sectionName="your folders"
+            isSection
+            name="your folders"
             skeleton={<TextCardSkeleton />}
           />
         </View>

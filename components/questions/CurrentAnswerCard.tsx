@@ -53,7 +53,13 @@ export function CurrentAnswerCard({ question, onRetry, onDismiss }: CurrentAnswe
       <View aria-live="polite" aria-busy={isStreaming} className="gap-3 px-4 pb-4">
         {status === 'failed' ? (
           <Notice tone="danger" title="Couldn’t answer that" message={describeFailure(error)}>
-            <Button isCompact label="Try again" variant="secondary" onPress={onRetry} />
+            <Button
+              isCompact
+              label="Try again"
+              icon="refresh"
+              variant="secondary"
+              onPress={onRetry}
+            />
           </Notice>
         ) : (
           <Answer answer={answer || 'Looking through your saves…'} sources={sources} />

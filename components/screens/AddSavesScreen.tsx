@@ -75,7 +75,7 @@ export function AddSavesScreen({ navigation, route }: StackScreenProps<'AddSaves
               <Button label="Paste a link" icon="link" onPress={openAddLinkSheet} />
             </EmptyState>
           ) : (
-            <ResourceFallback resource={library} />
+            <ResourceFallback resource={library} name="your library" />
           )
         }
       />

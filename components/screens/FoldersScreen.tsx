@@ -74,7 +74,11 @@ export function FoldersScreen({ navigation }: TabScreenProps<'Folders'>) {
               <Button label="Create a folder" icon="add" onPress={openNewFolderDialog} />
             </EmptyState>
           ) : (
-            <ResourceFallback resource={folders} skeleton={<FolderGridSkeleton />} />
+            <ResourceFallback
+              resource={folders}
+              name="your folders"
+              skeleton={<FolderGridSkeleton />}
+            />
           )
         }
       />

@@ -6,10 +6,10 @@ import { getErrorMessage } from '../../utils/errorMessages';
 import { parseInviteCode } from '../../utils/inviteCode';
 import { InvitePreviewCard } from '../folders/InvitePreviewCard';
 import type { StackScreenProps } from '../navigation/routes';
-import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Header } from '../ui/Header';
-import { Notice } from '../ui/Notice';
+import { LoadErrorNotice } from '../ui/LoadErrorNotice';
+import { OfflineNotice } from '../ui/OfflineNotice';
 import { PasteButton } from '../ui/PasteButton';
 import { Screen } from '../ui/Screen';
 import { ScrollContent } from '../ui/ScrollContent';
@@ -17,7 +17,6 @@ import { TextCardSkeleton } from '../ui/Skeleton';
 import { TextField } from '../ui/TextField';
 
 const MALFORMED_CODE_MESSAGE = 'An invite code has 8 letters and numbers';
-const UNKNOWN_CODE_MESSAGE = 'That code doesn’t work. Check it, or ask for a new one.';
 
 export function JoinFolderScreen({ navigation, route }: StackScreenProps<'JoinFolder'>) {
   const linkedCode = route.params?.code ?? '';
@@ -60,19 +59,12 @@ function JoinForm({ initialCode, onOpenFolder }: JoinFormProps) {
 
   function getFieldError() {
     if (!code) return isSubmitted ? MALFORMED_CODE_MESSAGE : null;
-    return preview.status === 'notFound' ? UNKNOWN_CODE_MESSAGE : null;
+    return preview.status === 'notFound' ? getErrorMessage(preview.error) : null;
   }
 
   function renderResult() {
     if (!isOnline) {
-      return (
-        <Notice
-          tone="warning"
-          icon="cloud-offline"
-          title="No connection"
-          message="Go online to join a folder."
-        />
-      );
+      return <OfflineNotice title="No connection" message="Go online to join a folder." />;
     }
     if (!code || preview.status === 'notFound') {
       return (
@@ -87,15 +79,7 @@ function JoinForm({ initialCode, onOpenFolder }: JoinFormProps) {
     if (preview.status === 'ready') {
       return <InvitePreviewCard code={code} preview={preview.data} onOpenFolder={onOpenFolder} />;
     }
-    return (
-      <Notice
-        tone="danger"
-        title="Couldn’t check the code"
-        message={getErrorMessage(preview.error)}
-      >
-        <Button isCompact label="Retry" variant="secondary" onPress={preview.refresh} />
-      </Notice>
-    );
+    return <LoadErrorNotice resource={preview} title="Couldn’t check the code" />;
   }
 
   return (

@@ -69,6 +69,7 @@ export function ReaderScreen({ navigation, route }: StackScreenProps<'Reader'>) 
         ListEmptyComponent={
           <ResourceFallback
             resource={resource}
+            name="this save"
             notFoundState={<DeletedItemState onBack={navigation.goBack} />}
           />
         }

@@ -2,68 +2,48 @@ import type { ReactNode } from 'react';
 
 import type { Resource } from '../../hooks/useResource';
 import { getErrorMessage } from '../../utils/errorMessages';
-import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { Notice } from './Notice';
+import { LoadErrorNotice } from './LoadErrorNotice';
+import { RetryButton } from './RetryButton';
 import { CardListSkeleton } from './Skeleton';
 
 interface ResourceFallbackProps {
   resource: Resource<unknown>;
+  /** The object of "Couldn’t load", such as "your library". */
+  name: string;
   skeleton?: ReactNode;
   notFoundState?: ReactNode;
-  /** Names the resource when it is only part of a screen. A failure then shows as a notice. */
-  sectionName?: string;
+  /** The resource is only part of a screen, so a failure shows as a notice. */
+  isSection?: boolean;
 }
 
 /** Renders the loading, offline, not-found or error state of a resource, and nothing once ready. */
 export function ResourceFallback({
   resource,
+  name,
   skeleton = <CardListSkeleton />,
   notFoundState,
-  sectionName,
+  isSection = false,
 }: ResourceFallbackProps) {
   if (resource.status === 'ready') return null;
   if (resource.status === 'loading') return skeleton;
   if (resource.status === 'notFound' && notFoundState) return notFoundState;
 
-  const retryButton = (
-    <Button
-      isCompact={sectionName !== undefined}
-      label="Retry"
-      icon="refresh"
-      variant="secondary"
-      isLoading={resource.isRefreshing}
-      onPress={resource.refresh}
-    />
-  );
+  const errorTitle = `Couldn’t load ${name}`;
+  if (isSection) return <LoadErrorNotice resource={resource} title={errorTitle} />;
 
-  if (sectionName) {
-    return (
-      <Notice
-        tone="warning"
-        title={`Couldn’t load ${sectionName}`}
-        message={getErrorMessage(resource.error)}
-      >
-        {retryButton}
-      </Notice>
-    );
-  }
-
-  return resource.status === 'offline' ? (
+  const isOffline = resource.status === 'offline';
+  return (
     <EmptyState
-      icon="cloud-offline-outline"
-      title="No connection"
-      message="This will load as soon as you’re back online."
+      icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      title={isOffline ? 'No connection' : errorTitle}
+      message={
+        isOffline
+          ? 'This will load as soon as you’re back online.'
+          : getErrorMessage(resource.error)
+      }
     >
-      {retryButton}
-    </EmptyState>
-  ) : (
-    <EmptyState
-      icon="alert-circle-outline"
-      title="Couldn’t load this"
-      message={getErrorMessage(resource.error)}
-    >
-      {retryButton}
+      <RetryButton resource={resource} />
     </EmptyState>
   );
 }

@@ -1,7 +1,7 @@
 import { useIsOnline } from '../../hooks/useConnectivity';
 import type { Resource } from '../../hooks/useResource';
-import { Button } from './Button';
-import { Notice } from './Notice';
+import { LoadErrorNotice } from './LoadErrorNotice';
+import { OfflineNotice } from './OfflineNotice';
 
 const MESSAGE = 'Showing what’s stored on this phone.';
 
@@ -14,20 +14,7 @@ export function StaleDataNotice({ resource }: StaleDataNoticeProps) {
   const isOnline = useIsOnline();
 
   if (resource.status !== 'ready') return null;
-  if (!isOnline) {
-    return <Notice tone="info" icon="cloud-offline" title="You’re offline" message={MESSAGE} />;
-  }
+  if (!isOnline) return <OfflineNotice message={MESSAGE} />;
   if (!resource.error) return null;
-
-  return (
-    <Notice tone="warning" title="Couldn’t refresh" message={MESSAGE}>
-      <Button
-        isCompact
-        label="Retry"
-        variant="secondary"
-        isLoading={resource.isRefreshing}
-        onPress={resource.refresh}
-      />
-    </Notice>
-  );
+  return <LoadErrorNotice resource={resource} title="Couldn’t refresh" message={MESSAGE} />;
 }

@@ -65,7 +65,8 @@ export function AskScreen({ navigation }: TabScreenProps<'Ask'>) {
       return (
         <ResourceFallback
           resource={history}
-          sectionName="your history"
+          isSection
+          name="your history"
           skeleton={<TextCardSkeleton paragraphCount={2} />}
         />
       );

@@ -28,6 +28,7 @@ export function FolderDetailScreen({ navigation, route }: StackScreenProps<'Fold
         <ScrollContent>
           <ResourceFallback
             resource={folderResource}
+            name="this folder"
             notFoundState={
               <EmptyState
                 icon="folder-outline"
@@ -76,7 +77,7 @@ export function FolderDetailScreen({ navigation, route }: StackScreenProps<'Fold
               message="Add saves from your library, or pick this folder the next time you save a link."
             />
           ) : (
-            <ResourceFallback resource={items} />
+            <ResourceFallback resource={items} name="these saves" />
           )
         }
       />

@@ -18,7 +18,7 @@ import { ItemOverview } from './ItemOverview';
 import { ItemTextSections } from './ItemTextSections';
 import { CategoryAndFolders } from './CategoryAndFolders';
 import { ProcessingStatus } from './ProcessingStatus';
-import { RetryButton } from './RetryButton';
+import { ReprocessButton } from './ReprocessButton';
 import { SummaryCard } from './SummaryCard';
 
 export function ItemDetailScreen({ navigation, route }: StackScreenProps<'ItemDetail'>) {
@@ -71,12 +71,13 @@ export function ItemDetailScreen({ navigation, route }: StackScreenProps<'ItemDe
             <CategoryAndFolders item={item} isEditable={isEditable} />
             <ItemTextSections item={item} resource={resource} />
             {isEditable && item.status === 'ready' && (
-              <RetryButton itemId={itemId} label="Process again" variant="text" />
+              <ReprocessButton itemId={itemId} label="Process again" variant="text" />
             )}
           </>
         )}
         <ResourceFallback
           resource={resource}
+          name="this save"
           skeleton={<ItemSkeleton />}
           notFoundState={<DeletedItemState onBack={navigation.goBack} />}
         />

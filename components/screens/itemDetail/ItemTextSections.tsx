@@ -1,16 +1,15 @@
 import { useIsOnline } from '../../../hooks/useConnectivity';
-import type { useItem } from '../../../hooks/useItems';
+import type { ItemResource } from '../../../hooks/useItems';
 import type { Item } from '../../../services/api/types';
-import { getErrorMessage } from '../../../utils/errorMessages';
 import { TEXT_SECTION_FIELDS } from '../../items/textSections';
-import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
+import { LoadErrorNotice } from '../../ui/LoadErrorNotice';
+import { OfflineNotice } from '../../ui/OfflineNotice';
 import { TextCardSkeleton } from '../../ui/Skeleton';
 import { TextSection } from './TextSection';
 
 interface ItemTextSectionsProps {
   item: Item;
-  resource: ReturnType<typeof useItem>;
+  resource: ItemResource;
 }
 
 export function ItemTextSections({ item, resource }: ItemTextSectionsProps) {
@@ -23,28 +22,10 @@ export function ItemTextSections({ item, resource }: ItemTextSectionsProps) {
     });
   }
 
-  if (!isOnline) {
-    return (
-      <Notice
-        tone="info"
-        icon="cloud-offline"
-        title="You’re offline"
-        message="The full text will load when you’re back online."
-      />
-    );
-  }
-
+  if (!isOnline)
+    return <OfflineNotice message="The full text will load when you’re back online." />;
   if (resource.error) {
-    return (
-      <Notice
-        tone="warning"
-        title="Couldn’t load the full text"
-        message={getErrorMessage(resource.error)}
-      >
-        <Button isCompact label="Retry" variant="secondary" onPress={resource.refresh} />
-      </Notice>
-    );
+    return <LoadErrorNotice resource={resource} title="Couldn’t load the full text" />;
   }
-
   return <TextCardSkeleton />;
 }

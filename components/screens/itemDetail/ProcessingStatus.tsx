@@ -4,7 +4,7 @@ import type { Item } from '../../../services/api/types';
 import { isInProgress } from '../../../utils/itemStatus';
 import { FAILURE_MESSAGES, PROCESSING_NOTICES } from '../../items/processingMessages';
 import { Notice } from '../../ui/Notice';
-import { RetryButton } from './RetryButton';
+import { ReprocessButton } from './ReprocessButton';
 
 interface ProcessingStatusProps {
   item: Item;
@@ -17,7 +17,7 @@ export function ProcessingStatus({ item, isEditable }: ProcessingStatusProps) {
   if (item.status === 'failed') {
     return (
       <Notice tone="danger" title="Processing failed" message={reason}>
-        {isEditable && <RetryButton itemId={item.id} label="Retry" />}
+        {isEditable && <ReprocessButton itemId={item.id} label="Retry" />}
       </Notice>
     );
   }
@@ -31,7 +31,7 @@ export function ProcessingStatus({ item, isEditable }: ProcessingStatusProps) {
         title="Waiting to try again"
         message={`${reason} Tuckaway will try again at ${time}.`}
       >
-        {isEditable && <RetryButton itemId={item.id} label="Retry now" />}
+        {isEditable && <ReprocessButton itemId={item.id} label="Retry now" />}
       </Notice>
     );
   }

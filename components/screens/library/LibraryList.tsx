@@ -26,7 +26,8 @@ export function LibraryList({ category, onClearCategory }: LibraryListProps) {
   const pendingShares = usePendingShares();
 
   function renderEmptyState() {
-    if (library.status !== 'ready') return <ResourceFallback resource={library} />;
+    if (library.status !== 'ready')
+      return <ResourceFallback resource={library} name="your library" />;
     if (!category) return pendingShares.length === 0 ? <EmptyLibrary /> : null;
 
     const { icon, label } = CATEGORY_STYLES[category];

@@ -156,6 +156,16 @@ describe('search', () => {
     expect(await screen.findByRole('heading', { name: 'Related' })).toBeOnTheScreen();
   });
 
+  test('says when there are only matches by meaning', async () => {
+    const item = api.addItem({ title: 'Lemon pasta' });
+    api.stub('GET /search', { results: [{ item, match_type: 'related', snippet: null }] });
+    await renderApp({ api });
+
+    await enterText(SEARCH_FIELD, 'noodles');
+
+    expect(await screen.findByText(/No save has those words/)).toBeOnTheScreen();
+  });
+
   test('says when nothing matches', async () => {
     await renderApp({ api });
 

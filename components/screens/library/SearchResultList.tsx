@@ -1,17 +1,18 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import { useMemo } from 'react';
 
-import type { useSearch } from '../../../hooks/useSearch';
+import type { SearchResource } from '../../../hooks/useSearch';
 import type { Category, SearchResult } from '../../../services/api/types';
 import { CATEGORY_STYLES } from '../../items/categories';
 import { SearchResultCard } from '../../items/SearchResultCard';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
-import { Notice } from '../../ui/Notice';
+import { OfflineNotice } from '../../ui/OfflineNotice';
 import { ResourceFallback } from '../../ui/ResourceFallback';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { CardListSkeleton } from '../../ui/Skeleton';
+import { Text } from '../../ui/Text';
 import { CATEGORY_ROW_HEIGHT } from './LibraryHeader';
 
 /** A section title or a result. */
@@ -33,16 +34,18 @@ const renderRow: ListRenderItem<Row> = ({ item: row }) =>
   typeof row === 'string' ? <SectionTitle title={row} /> : <SearchResultCard result={row} />;
 
 interface SearchResultListProps {
-  search: ReturnType<typeof useSearch>;
+  search: SearchResource;
   category: Category | undefined;
   onClearCategory: () => void;
 }
 
 export function SearchResultList({ search, category, onClearCategory }: SearchResultListProps) {
   const rows = useMemo(() => buildRows(search.data), [search.data]);
+  const hasOnlyRelatedResults =
+    rows.length > 0 && search.data?.every((result) => result.match_type === 'related');
 
   function renderEmptyState() {
-    if (search.status !== 'ready') return <ResourceFallback resource={search} />;
+    if (search.status !== 'ready') return <ResourceFallback resource={search} name="the results" />;
     if (search.isSearching) return <CardListSkeleton rowCount={3} />;
 
     return (
@@ -68,14 +71,16 @@ export function SearchResultList({ search, category, onClearCategory }: SearchRe
       getItemType={(row) => typeof row}
       headerAccessoryHeight={CATEGORY_ROW_HEIGHT}
       header={
-        search.isOffline && (
-          <Notice
-            tone="info"
-            icon="cloud-offline"
-            title="You’re offline"
-            message="Searching only the saves stored on this phone."
-          />
-        )
+        <>
+          {search.isOffline && (
+            <OfflineNotice message="Searching only the saves stored on this phone." />
+          )}
+          {hasOnlyRelatedResults && (
+            <Text tone="secondary" className="px-1">
+              No save has those words, but these come close.
+            </Text>
+          )}
+        </>
       }
       ListEmptyComponent={renderEmptyState()}
     />

@@ -29,7 +29,8 @@ export function PurchaseForm() {
     return (
       <ResourceFallback
         resource={products}
-        sectionName="the prices"
+        isSection
+        name="the prices"
         skeleton={<TextCardSkeleton />}
       />
     );

@@ -24,7 +24,8 @@ export function PlanCard() {
     return (
       <ResourceFallback
         resource={usageResource}
-        sectionName="your plan"
+        isSection
+        name="your plan"
         skeleton={<TextCardSkeleton paragraphCount={2} />}
       />
     );

@@ -5,14 +5,14 @@ import { getErrorCode } from '../../../services/api/apiError';
 import { Button } from '../../ui/Button';
 import { showErrorToast, showToast } from '../../ui/toasts';
 
-interface RetryButtonProps {
+interface ReprocessButtonProps {
   itemId: string;
   label: string;
   variant?: 'secondary' | 'text';
 }
 
 /** Queues the item for processing, and offers Upgrade when the weekly limit refuses that. */
-export function RetryButton({ itemId, label, variant = 'secondary' }: RetryButtonProps) {
+export function ReprocessButton({ itemId, label, variant = 'secondary' }: ReprocessButtonProps) {
   const navigation = useNavigation();
   const retryItem = useRetryItem(itemId);
 

@@ -41,7 +41,6 @@ export function PendingShareCard({ share }: PendingShareCardProps) {
     });
   }
 
-  // The card unmounts on success, which would drop a callback passed to `mutate`.
   function resend() {
     resendShare
       .mutateAsync(share.localId)

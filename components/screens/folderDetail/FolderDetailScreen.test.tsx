@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { InMemoryApi, renderApp } from '../../../dev/testing/renderApp';
+import { runAction } from '../../../dev/testing/startApp';
 import { enterText, openTab, pressButton, pressControl } from '../../../dev/testing/userActions';
 
 async function openFolder(api: InMemoryApi) {
@@ -62,6 +63,22 @@ test('adds a save from the library', async () => {
   await pressButton('Done');
 
   expect(await screen.findByRole('button', { name: /^Pasta,/ })).toBeOnTheScreen();
+});
+
+test('a slow deletion does not close the screen that the user has opened since', async () => {
+  const api = new InMemoryApi();
+  api.addFolder({ name: 'Dinners' });
+  const release = api.hold('DELETE /folders/{id}');
+  await openFolder(api);
+  await pressButton('Folder options');
+  await pressButton('Delete folder');
+  await pressButton('Delete');
+  await pressButton('Back');
+  await pressButton('Join with a code');
+
+  await runAction(release);
+
+  expect(screen.getByRole('heading', { name: 'Join folder' })).toBeOnTheScreen();
 });
 
 describe('as the owner', () => {

@@ -56,7 +56,7 @@ export function FolderDetailScreen({ navigation, route }: StackScreenProps<'Fold
       <Header
         title={folder.name}
         onBack={navigation.goBack}
-        actions={<FolderMenu folder={folder} isOwner={isOwner} onExit={navigation.goBack} />}
+        actions={<FolderMenu folder={folder} isOwner={isOwner} />}
       />
       <List
         source={{ ...items, refresh }}

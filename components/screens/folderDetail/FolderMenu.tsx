@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -29,11 +30,10 @@ const EXIT_ACTIONS = {
 interface FolderMenuProps {
   folder: Folder;
   isOwner: boolean;
-  /** Called once the user has deleted or left the folder. */
-  onExit: () => void;
 }
 
-export function FolderMenu({ folder, isOwner, onExit }: FolderMenuProps) {
+export function FolderMenu({ folder, isOwner }: FolderMenuProps) {
+  const navigation = useNavigation();
   const [openOverlay, setOpenOverlay] = useState<'menu' | 'rename' | null>(null);
   const closeOverlay = () => setOpenOverlay(null);
   const renameFolder = useRenameFolder(folder.id);
@@ -42,12 +42,12 @@ export function FolderMenu({ folder, isOwner, onExit }: FolderMenuProps) {
   const exitFolder = isOwner ? deleteFolder : leaveFolder;
   const { verb, icon, consequence, successMessage } = EXIT_ACTIONS[isOwner ? 'owner' : 'member'];
 
-  async function exit() {
+  async function exitAndGoBack() {
     try {
       await exitFolder.mutateAsync();
       playWarningHaptic();
       showToast('success', successMessage);
-      onExit();
+      if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
       showErrorToast(`Couldn’t ${verb.toLowerCase()} the folder`, error);
     }
@@ -59,7 +59,7 @@ export function FolderMenu({ folder, isOwner, onExit }: FolderMenuProps) {
       title: `${verb} “${folder.name}”?`,
       message: consequence,
       confirmLabel: verb,
-      onConfirm: () => void exit(),
+      onConfirm: () => void exitAndGoBack(),
     });
   }
 

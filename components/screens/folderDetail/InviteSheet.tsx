@@ -32,9 +32,9 @@ export function InviteSheet({ folder, onClose }: InviteSheetProps) {
       message: 'The old code and link stop working. Current members stay.',
       confirmLabel: 'Replace',
       onConfirm: () =>
-        regenerateInvite.mutate(undefined, {
-          onError: (error) => showErrorToast('Couldn’t replace the code', error),
-        }),
+        void regenerateInvite
+          .mutateAsync()
+          .catch((error) => showErrorToast('Couldn’t replace the code', error)),
     });
   }
 

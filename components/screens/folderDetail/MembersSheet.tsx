@@ -28,9 +28,9 @@ export function MembersSheet({ folder, isOwner, onClose }: MembersSheetProps) {
       message: 'The saves they added leave the folder with them, and the invite code is replaced.',
       confirmLabel: 'Remove',
       onConfirm: () =>
-        removeMember.mutate(member.user_id, {
-          onError: (error) => showErrorToast('Couldn’t remove the member', error),
-        }),
+        void removeMember
+          .mutateAsync(member.user_id)
+          .catch((error) => showErrorToast('Couldn’t remove the member', error)),
     });
   }
 

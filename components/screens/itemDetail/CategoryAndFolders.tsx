@@ -24,9 +24,9 @@ export function CategoryAndFolders({ item, isEditable }: CategoryAndFoldersProps
 
   function changeCategory(category: Category) {
     playSelectionHaptic();
-    setCategory.mutate(category, {
-      onError: (error) => showErrorToast('Couldn’t change the category', error),
-    });
+    setCategory
+      .mutateAsync(category)
+      .catch((error) => showErrorToast('Couldn’t change the category', error));
   }
 
   return (

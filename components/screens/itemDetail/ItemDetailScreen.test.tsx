@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 
 import { advanceTime, device, InMemoryApi, renderApp } from '../../../dev/testing/renderApp';
 import { enterText, openTab, pressButton, pressControl } from '../../../dev/testing/userActions';
+import { REQUEST_TIMEOUT_MS } from '../../../services/api/httpClient';
 import type { Category, Item } from '../../../services/api/types';
 
 jest.mock('expo-clipboard');
@@ -161,6 +162,17 @@ describe('actions', () => {
     expect(await screen.findByText('Couldn’t change the category')).toBeOnTheScreen();
   });
 
+  test('reports a category change that fails after the user has left', async () => {
+    await openItem({ category: 'recipe' });
+    api.hold('PATCH /items/{id}');
+    await selectCategory('travel');
+
+    await pressButton('Back');
+    await advanceTime(REQUEST_TIMEOUT_MS);
+
+    expect(await screen.findByText('Couldn’t change the category')).toBeOnTheScreen();
+  });
+
   test('lists a folder that the item is added to', async () => {
     api.addFolder({ name: 'Dinners' });
     await openItem();
@@ -192,6 +204,18 @@ describe('actions', () => {
     await pressButton('Delete');
 
     expect(await screen.findByText('Share a post or link here from any app')).toBeOnTheScreen();
+  });
+
+  test('reports a deletion that fails after the user has left', async () => {
+    await openItem();
+    api.hold('DELETE /items/{id}');
+    await pressButton('Delete');
+    await pressButton('Delete');
+
+    await pressButton('Back');
+    await advanceTime(REQUEST_TIMEOUT_MS);
+
+    expect(await screen.findByText('Couldn’t delete the save')).toBeOnTheScreen();
   });
 
   test('keeps the item when the confirmation is cancelled', async () => {

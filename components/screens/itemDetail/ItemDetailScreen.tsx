@@ -29,20 +29,23 @@ export function ItemDetailScreen({ navigation, route }: StackScreenProps<'ItemDe
   const item = resource.status === 'ready' ? resource.data : undefined;
   const isEditable = item !== undefined && canEditItem(item, profile);
 
-  function confirmDelete() {
+  async function deleteAndGoBack() {
+    try {
+      await deleteItem.mutateAsync();
+      playWarningHaptic();
+      showToast('success', 'Save deleted');
+      if (navigation.isFocused()) navigation.goBack();
+    } catch (error) {
+      showErrorToast('Couldn’t delete the save', error);
+    }
+  }
+
+  function confirmDeletion() {
     requestConfirmation({
       title: 'Delete this save?',
       message: 'It will be removed from your library and from every folder. This can’t be undone.',
       confirmLabel: 'Delete',
-      onConfirm: () =>
-        deleteItem.mutate(undefined, {
-          onSuccess: () => {
-            playWarningHaptic();
-            showToast('success', 'Save deleted');
-            navigation.goBack();
-          },
-          onError: (error) => showErrorToast('Couldn’t delete the save', error),
-        }),
+      onConfirm: () => void deleteAndGoBack(),
     });
   }
 
@@ -57,7 +60,7 @@ export function ItemDetailScreen({ navigation, route }: StackScreenProps<'ItemDe
               icon="trash-outline"
               label="Delete"
               isLoading={deleteItem.isPending}
-              onPress={confirmDelete}
+              onPress={confirmDeletion}
             />
           )
         }

@@ -16,7 +16,6 @@ export function ReprocessButton({ itemId, label, variant = 'secondary' }: Reproc
   const navigation = useNavigation();
   const retryItem = useRetryItem(itemId);
 
-  // The button unmounts on success, which would drop a callback passed to `mutate`.
   function retry() {
     retryItem.mutateAsync().then(
       () => showToast('success', 'Processing again'),

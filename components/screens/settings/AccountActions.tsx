@@ -31,9 +31,9 @@ export function AccountActions() {
   const deleteAccount = useDeleteAccount();
 
   function exportData() {
-    exportAccount.mutate(undefined, {
-      onError: (error) => showErrorToast('Couldn’t export your data', error),
-    });
+    exportAccount
+      .mutateAsync()
+      .catch((error) => showErrorToast('Couldn’t export your data', error));
   }
 
   function confirmAccountDeletion() {
@@ -43,7 +43,6 @@ export function AccountActions() {
         folders.filter((folder) => isShared(folder) && isFolderOwner(folder, profile)),
       ),
       confirmLabel: 'Delete',
-      // This screen unmounts on success, which would drop a callback passed to `mutate`.
       onConfirm: () =>
         void deleteAccount.mutateAsync().then(
           () => showToast('success', 'Account deleted'),

@@ -7,13 +7,16 @@ import { invalidateFamilies } from './cache/queryClient';
 import { updateEntitlement } from './entitlement';
 import type { Runtime } from './runtime';
 
+/** An outage of the server, or a weak signal, ends without a reconnect event. */
+export const FLUSH_INTERVAL_MS = 30_000;
+
 /**
  * Runs the signed-in account's background work now, on every return to the foreground and on every
  * reconnect. Returns a function that stops it.
  */
 export function startAccountSync(runtime: Runtime): () => void {
-  function synchronize(): void {
-    if (!focusManager.isFocused() || !onlineManager.isOnline()) return;
+  function syncAccount(): void {
+    if (!canSync()) return;
     // A step that fails runs again at the next trigger.
     void Promise.allSettled([
       runtime.shareQueue.flush(),
@@ -22,14 +25,21 @@ export function startAccountSync(runtime: Runtime): () => void {
     ]);
   }
 
+  const flushTimer = setInterval(() => {
+    if (canSync()) void runtime.shareQueue.flush();
+  }, FLUSH_INTERVAL_MS);
   const stopFunctions = [
-    focusManager.subscribe(synchronize),
-    onlineManager.subscribe(synchronize),
+    () => clearInterval(flushTimer),
+    focusManager.subscribe(syncAccount),
+    onlineManager.subscribe(syncAccount),
     startPrefetching(runtime.api, runtime.queryClient),
   ];
-  synchronize();
-
+  syncAccount();
   return () => stopFunctions.forEach((stop) => stop());
+}
+
+function canSync(): boolean {
+  return focusManager.isFocused() && onlineManager.isOnline();
 }
 
 async function syncTimeZone({ api, queryClient, session }: Runtime): Promise<void> {

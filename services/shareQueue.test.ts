@@ -4,6 +4,7 @@ import { InMemoryApi } from '../dev/testing/api/InMemoryApi';
 import { device } from '../dev/testing/device';
 import { listSavedUrls, renderShareHooks } from '../dev/testing/renderShareHooks';
 import { advanceTime, runAction } from '../dev/testing/startApp';
+import { FLUSH_INTERVAL_MS } from './accountSync';
 
 const SOUP_URL = 'https://blog.example/soup';
 const PASTA_URL = 'https://blog.example/pasta';
@@ -39,6 +40,17 @@ describe('a queued share', () => {
 
     expect(listSavedUrls(api)).toEqual([SOUP_URL, PASTA_URL]);
     expect(result.current.pending).toEqual([]);
+  });
+
+  test('is sent after an outage of the server, with no action by the user', async () => {
+    const { api, save } = await renderShareHooks();
+    const recover = api.fail('POST /items', 'service_unavailable');
+    await save({ url: SOUP_URL });
+
+    recover();
+    await advanceTime(FLUSH_INTERVAL_MS);
+
+    expect(listSavedUrls(api)).toEqual([SOUP_URL]);
   });
 
   test('is sent at the next launch', async () => {

@@ -1,4 +1,5 @@
 const MAX_FOLDER_NAME_LENGTH = 60;
+const MAX_URL_LENGTH = 4_096;
 export const MAX_QUESTION_LENGTH = 500;
 export const MAX_QUERY_LENGTH = 500;
 
@@ -10,6 +11,11 @@ export function validateFolderName(name: string): string | null {
 /** Returns the message to show beside the field, or null when `question` is valid. */
 export function validateQuestion(question: string): string | null {
   return validateLength(question, MAX_QUESTION_LENGTH, 'Type a question first');
+}
+
+/** Returns the message to show, or null when the server accepts the length of `url`. */
+export function validateUrl(url: string): string | null {
+  return url.length > MAX_URL_LENGTH ? 'It’s longer than 4,096 characters.' : null;
 }
 
 function validateLength(text: string, maxLength: number, blankMessage: string): string | null {

@@ -23,7 +23,7 @@ export function useAnnounceSave(): (outcome: SaveOutcome) => void {
         break;
       case 'queued':
         playSuccessHaptic();
-        showToast('info', 'Link queued', 'It will be saved when you’re back online.');
+        showToast('info', 'Link queued', 'It will be saved once Tuckaway connects.');
         break;
       case 'limitReached':
         playWarningHaptic();

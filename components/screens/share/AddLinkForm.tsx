@@ -5,7 +5,7 @@ import { FolderChoice } from '../../folders/FolderChoice';
 import { Button } from '../../ui/Button';
 import { PasteButton } from '../../ui/PasteButton';
 import { TextField } from '../../ui/TextField';
-import { resetAddLinkSheet, setAddLinkText, useAddLinkStore } from './addLinkStore';
+import { finishAddLink, resetAddLinkSheet, setAddLinkText, useAddLinkStore } from './addLinkStore';
 import { LinkChoice } from './LinkChoice';
 import { LinkPreview } from './LinkPreview';
 import { SaveLimitMessage } from './SaveLimitMessage';
@@ -15,7 +15,7 @@ export function AddLinkForm() {
   const text = useAddLinkStore((state) => state.text);
   const [chosenUrl, setChosenUrl] = useState<string>();
   const [error, setError] = useState<string>();
-  const form = useSaveForm(resetAddLinkSheet);
+  const form = useSaveForm(() => finishAddLink(text));
   const { urls, caption } = parseSharedText(text);
   const url = urls.find((candidate) => candidate === chosenUrl) ?? urls[0];
 
@@ -27,8 +27,8 @@ export function AddLinkForm() {
     setError(undefined);
   }
 
-  function submit() {
-    if (url) void form.save({ url, caption });
+  function submitLink() {
+    if (url) void form.saveLink({ url, caption });
     else setError(text.trim() ? 'Only links can be saved' : 'Paste or type a link first');
   }
 
@@ -49,7 +49,7 @@ export function AddLinkForm() {
         value={text}
         error={error}
         onChangeText={changeText}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitLink}
         editable={!form.isSaving}
         inputMode="url"
         enterKeyHint="done"
@@ -60,7 +60,7 @@ export function AddLinkForm() {
       />
       {url && urls.length > 1 && <LinkChoice urls={urls} value={url} onChange={setChosenUrl} />}
       <FolderChoice value={form.folderId} onChange={form.setFolderId} />
-      <Button label="Save" icon="bookmark" isLoading={form.isSaving} onPress={submit} />
+      <Button label="Save" icon="bookmark" isLoading={form.isSaving} onPress={submitLink} />
     </>
   );
 }

@@ -52,7 +52,7 @@ export function DraftShareForm({ draft, onClose }: DraftShareFormProps) {
         label="Save"
         icon="bookmark"
         isLoading={form.isSaving}
-        onPress={() => void form.save({ url, title, caption, draftId: localId })}
+        onPress={() => void form.saveLink({ url, title, caption, draftId: localId })}
       />
     </>
   );

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { device, InMemoryApi, renderApp } from '../../../dev/testing/renderApp';
+import { runAction } from '../../../dev/testing/startApp';
 import { enterText, pressButton, pressControl } from '../../../dev/testing/userActions';
 
 jest.mock('expo-clipboard');
@@ -192,6 +193,26 @@ describe('Add link', () => {
     await pressButton('Add link');
 
     expect(screen.getByLabelText('Link')).toHaveDisplayValue(SOUP_URL);
+  });
+
+  test('keeps a new link that is typed while the previous one is being saved', async () => {
+    const release = api.hold('POST /items');
+    await enterText('Link', SOUP_URL);
+    await pressButton('Save');
+    await pressButton('Cancel');
+    await pressButton('Add link');
+    await enterText('Link', 'blog.example/bread');
+
+    await runAction(release);
+
+    expect(screen.getByLabelText('Link')).toHaveDisplayValue('blog.example/bread');
+  });
+
+  test('names the length limit of a link', async () => {
+    await enterText('Link', SOUP_URL.padEnd(4_097, 'p'));
+    await pressButton('Save');
+
+    expect(await screen.findByText(/longer than 4,096 characters/)).toBeOnTheScreen();
   });
 
   test('starts empty after a save', async () => {

@@ -23,3 +23,8 @@ export function setAddLinkText(text: string): void {
 export function resetAddLinkSheet(): void {
   useAddLinkStore.setState(useAddLinkStore.getInitialState());
 }
+
+/** Resets the sheet after a save, unless the user has replaced `savedText` during the request. */
+export function finishAddLink(savedText: string): void {
+  if (useAddLinkStore.getState().text === savedText) resetAddLinkSheet();
+}

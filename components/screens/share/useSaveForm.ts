@@ -1,24 +1,26 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useSaveLink } from '../../../hooks/useShares';
+import { useSaveLink, type SaveLinkInput } from '../../../hooks/useShares';
+import { validateUrl } from '../../../utils/validation';
 import { useAnnounceSave } from '../../items/useAnnounceSave';
 import { playWarningHaptic } from '../../ui/haptics';
-import { showErrorToast } from '../../ui/toasts';
-
-type SaveLinkInput = Parameters<ReturnType<typeof useSaveLink>['mutate']>[0];
+import { showErrorToast, showToast } from '../../ui/toasts';
 
 /** The state that the two share forms have in common. `onDone` closes the sheet. */
 export function useSaveForm(onDone: () => void) {
   const [folderId, setFolderId] = useState<string>();
-  const saveLink = useSaveLink();
+  const saveMutation = useSaveLink();
   const announceSave = useAnnounceSave();
 
-  async function save(link: Omit<SaveLinkInput, 'folderId'>): Promise<void> {
+  async function saveLink(link: Omit<SaveLinkInput, 'folderId'>): Promise<void> {
     Keyboard.dismiss();
+    const validationError = validateUrl(link.url);
+    if (validationError) return showToast('danger', 'Couldn’t save the link', validationError);
+
     // A toast, not an inline error: the user can close the sheet before the request ends.
     try {
-      const outcome = await saveLink.mutateAsync({ ...link, folderId });
+      const outcome = await saveMutation.mutateAsync({ ...link, folderId });
       if (outcome.type === 'limitReached') return playWarningHaptic();
       onDone();
       announceSave(outcome);
@@ -30,8 +32,8 @@ export function useSaveForm(onDone: () => void) {
   return {
     folderId,
     setFolderId,
-    save,
-    isSaving: saveLink.isPending,
-    isLimitReached: saveLink.data?.type === 'limitReached',
+    saveLink,
+    isSaving: saveMutation.isPending,
+    isLimitReached: saveMutation.data?.type === 'limitReached',
   };
 }

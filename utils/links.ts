@@ -39,6 +39,11 @@ export function getHostname(url: string): string {
   return host.toLowerCase().replace(/^www\.|:\d+$/g, '');
 }
 
+/** Returns `url` without its scheme and `www.` prefix. */
+export function formatUrl(url: string): string {
+  return url.replace(/^https?:\/\/(?:www\.)?/, '');
+}
+
 export function getSource(url: string): Source {
   const hostname = getHostname(url);
   return SOURCE_DOMAINS.find(([, domain]) => domain.test(hostname))?.[0] ?? 'web';

@@ -22,7 +22,7 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps) {
   const { icon, hue } = CATEGORY_STYLES[value];
 
   return (
-    <View className="min-w-40 grow flex-row items-center overflow-hidden rounded-control border border-highlight bg-surface pl-3.5">
+    <View className="flex-1 flex-row items-center overflow-hidden rounded-control border border-highlight bg-surface pl-3.5">
       <Icon name={icon} size={18} color={hue.light} />
       {Platform.OS === 'ios' ? (
         <WheelField value={value} onChange={onChange} />
@@ -107,6 +107,7 @@ function CategoryOptions(props: PickerProps<Category>) {
 const styles = StyleSheet.create({
   dropdown: {
     flex: 1,
+    minWidth: 0,
     minHeight: sizes.touchTarget,
     marginLeft: 6,
     borderWidth: 0,

@@ -4,7 +4,8 @@ import type { ItemSummary } from '../../services/api/types';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { textColors } from '../ui/theme';
-import { formatSource, SOURCE_STYLES } from './sources';
+import { formatSource } from './itemText';
+import { SOURCE_STYLES } from './sources';
 
 interface ItemMetadataProps {
   item: ItemSummary;

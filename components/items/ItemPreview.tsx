@@ -11,7 +11,7 @@ import { textColors } from '../ui/theme';
 import { CATEGORY_STYLES } from './categories';
 import { ItemCover } from './ItemCover';
 import { ItemMetadata } from './ItemMetadata';
-import { formatSource, formatTitle } from './sources';
+import { formatSource, formatTitle } from './itemText';
 
 /** An item has no meaningful category until it is ready, so the badge shows its status instead. */
 function getBadge(item: ItemSummary): { label: string; icon: IconName; color: string } {

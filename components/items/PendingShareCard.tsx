@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { useDiscardShare, useResendShare, type usePendingShares } from '../../hooks/useShares';
+import { formatUrl } from '../../utils/links';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { requestConfirmation } from '../ui/ConfirmationHost';
@@ -10,7 +11,6 @@ import { IconCircle } from '../ui/IconCircle';
 import { Text } from '../ui/Text';
 import { textColors } from '../ui/theme';
 import { showErrorToast } from '../ui/toasts';
-import { formatUrl } from './sources';
 import { useAnnounceSave } from './useAnnounceSave';
 
 const STATUS_STYLES = {

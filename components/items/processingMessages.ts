@@ -1,5 +1,4 @@
 import type { Item } from '../../services/api/types';
-import type { TextSectionField } from './textSections';
 
 export const FAILURE_MESSAGES: Record<NonNullable<Item['error']>, string> = {
   blocked_address: 'This link points to a private network, which Tuckaway can’t reach.',
@@ -32,14 +31,3 @@ export const PROCESSING_NOTICES: Record<
     message: 'The full text couldn’t be read. Open the original for the rest.',
   },
 };
-
-/** Returns a warning about the accuracy of one of the item's texts, if there is reason for one. */
-export function getTextCaveat(item: Item, field: TextSectionField): string | null {
-  if (field === 'transcript' && item.processing_notice === 'low_accuracy_transcript') {
-    return 'Rough transcript: it may have mistakes. Check amounts and names against the original.';
-  }
-  if (field === 'screen_text' && item.screen_text?.includes('[?]')) {
-    return '[?] marks a character that couldn’t be read. Check the original.';
-  }
-  return null;
-}

@@ -72,7 +72,7 @@ export function AddSavesScreen({ navigation, route }: StackScreenProps<'AddSaves
               title="Your library is empty"
               message="Save a link first, then add it here."
             >
-              <Button label="Paste a link" icon="link" onPress={openAddLinkSheet} />
+              <Button label="Add a link" icon="link" onPress={openAddLinkSheet} />
             </EmptyState>
           ) : (
             <ResourceFallback resource={library} name="your library" />

@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { useItem } from '../../hooks/useItems';
 import { DeletedItemState } from '../items/DeletedItemState';
 import { ItemMetadata } from '../items/ItemMetadata';
+import { ItemTitle } from '../items/ItemTitle';
+import { TextCaveat } from '../items/TextCaveat';
 import { TEXT_SECTIONS } from '../items/textSections';
 import type { StackScreenProps } from '../navigation/routes';
 import { copyText } from '../ui/copyText';
@@ -14,7 +16,6 @@ import { List } from '../ui/List';
 import { parseTextBlocks, type TextBlock } from '../ui/parseTextBlocks';
 import { ResourceFallback } from '../ui/ResourceFallback';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
 import { TextBlockView } from '../ui/TextBlockView';
 
 const READING_SPEED_CHARACTERS_PER_MINUTE = 1300;
@@ -58,12 +59,13 @@ export function ReaderScreen({ navigation, route }: StackScreenProps<'Reader'>) 
         getItemType={(block) => block.type}
         header={
           item && (
-            <View className="gap-1.5 px-1 pb-2">
-              <Text role="heading" variant="title">
-                {item.title}
-              </Text>
-              <ItemMetadata item={item} detail={`${minuteCount} min read`} />
-            </View>
+            <>
+              <View className="gap-1.5 px-1 pb-2">
+                <ItemTitle item={item} />
+                <ItemMetadata item={item} detail={`${minuteCount} min read`} />
+              </View>
+              <TextCaveat item={item} field={field} />
+            </>
           )
         }
         ListEmptyComponent={

@@ -5,10 +5,10 @@ import { Text } from './Text';
 
 interface AvatarProps {
   initials: string;
-  size?: number;
+  size: number;
 }
 
-export function Avatar({ initials, size = 40 }: AvatarProps) {
+export function Avatar({ initials, size }: AvatarProps) {
   const fontSize = Math.max(12, Math.round(size * 0.36));
 
   return (

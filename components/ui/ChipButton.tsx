@@ -16,7 +16,7 @@ export function ChipButton({ onPress, isSelected, ...chipProps }: ChipButtonProp
       aria-label={chipProps.label}
       aria-checked={isSelected}
       onPress={onPress}
-      className="h-touch min-w-touch max-w-56 justify-center active:opacity-70"
+      className="h-touch min-w-touch max-w-56 shrink justify-center active:opacity-70"
     >
       <Chip isLarge isFilled={isSelected} {...chipProps} />
     </Pressable>

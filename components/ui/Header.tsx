@@ -26,11 +26,7 @@ export function HeaderFrame({ children, accessory }: HeaderFrameProps) {
 
   return (
     <View style={[styles.frame, { paddingTop: insets.top + sizes.barGap }]}>
-      <LinearGradient
-        colors={SCRIM_COLORS}
-        locations={[0, accessory ? 0.88 : 0.6, 1]}
-        style={styles.scrim}
-      />
+      <LinearGradient colors={SCRIM_COLORS} locations={[0, 0.85, 1]} style={styles.scrim} />
       <View className="flex-row justify-between gap-2 px-4 pb-1.5">{children}</View>
       {accessory}
     </View>

@@ -69,7 +69,7 @@ export function CardListSkeleton({ rowCount = 5 }: CardListSkeletonProps) {
     <Skeleton>
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index} className="h-28 flex-row">
-          <View className="w-[104px] bg-white/10" />
+          <View className="w-[30%] max-w-32 bg-white/10" />
           <View className="flex-1 justify-center gap-3 p-3.5">
             <SkeletonLine className="w-11/12" />
             <SkeletonLine className="w-2/3" />

@@ -96,6 +96,9 @@ export const ITEM_SCREENS: Screens = {
   'item-low-accuracy-transcript': createVariant('may have mistakes', {
     processing_notice: 'low_accuracy_transcript',
   }),
+  'item-several-folders': createVariant('Summer trip', {
+    folders: ['Weeknight dinners', 'Italy', 'Summer trip'].map((name) => ({ id: name, name })),
+  }),
   'item-read-only': async ({ app }) => {
     await app.launchAs('demo');
     await app.openFolder(SHARED_FOLDER_NAME);

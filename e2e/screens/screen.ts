@@ -14,8 +14,9 @@ export type OpenScreen = (context: ScreenContext) => Promise<Locator>;
 /** Screen states by name, which is also the name of the screenshot. */
 export type Screens = Record<string, OpenScreen>;
 
+/** Only the first shape, so that bringing it into view does not scroll a long skeleton. */
 export function getSkeleton(app: App): Locator {
-  return app.page.getByRole('progressbar', { name: 'Loading' });
+  return app.page.getByRole('progressbar', { name: 'Loading' }).locator('> *').first();
 }
 
 /** Waits until the images have loaded and two frames in a row are equal, spinners aside. */

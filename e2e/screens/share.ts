@@ -19,7 +19,8 @@ export const SHARE_SCREENS: Screens = {
       `Four ingredients, and so sticky 🍆 ${POST_URL}`,
       'Miso-glazed aubergine',
     );
-    return app.page.getByRole('radio', { name: SHARED_FOLDER_NAME });
+    await app.page.getByRole('radio', { name: SHARED_FOLDER_NAME }).waitFor();
+    return app.getButton('Save');
   },
   'share-saving': async ({ app, api }) => {
     await api.stall('POST /items');
@@ -61,7 +62,8 @@ export const SHARE_SCREENS: Screens = {
   'add-link': async ({ app }) => {
     await app.launchAs('demo');
     await app.getButton('Add link').click();
-    return app.page.getByRole('radio', { name: SHARED_FOLDER_NAME });
+    await app.page.getByRole('radio', { name: SHARED_FOLDER_NAME }).waitFor();
+    return app.getButton('Save');
   },
   'add-link-invalid': async ({ app }) => {
     await app.launchAs('demo');

@@ -79,7 +79,7 @@ export function AskScreen({ navigation }: TabScreenProps<'Ask'>) {
         title="Answers from your saves"
         message="Ask for the oven temperature, the café’s name or the third step."
       >
-        <Button label="Paste a link" icon="link" onPress={openAddLinkSheet} />
+        <Button label="Add a link" icon="link" onPress={openAddLinkSheet} />
       </EmptyState>
     );
   }

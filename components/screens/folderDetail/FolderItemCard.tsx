@@ -22,17 +22,19 @@ export const FolderItemCard = memo(function FolderItemCard({ folder, item }: Fol
   const profile = useProfile();
   const openItem = useOpenItem();
   const { setIncluded } = useFolderItemToggle();
-  const contributorName =
-    item.added_by === profile?.id
-      ? 'you'
-      : folder.members.find((member) => member.user_id === item.added_by)?.display_name;
+  const isOwnItem = item.added_by === profile?.id;
+  const contributorName = isOwnItem
+    ? 'you'
+    : folder.members.find((member) => member.user_id === item.added_by)?.display_name;
   const attribution =
     isShared(folder) && contributorName ? `Added by ${contributorName}` : undefined;
 
   function confirmRemoval() {
     requestConfirmation({
       title: 'Remove from this folder?',
-      message: 'It stays in the library of the person who saved it.',
+      message: isOwnItem
+        ? 'It stays in your library.'
+        : 'It stays in the library of the person who saved it.',
       confirmLabel: 'Remove',
       onConfirm: () => setIncluded({ folderId: folder.id, itemId: item.id }, false),
     });

@@ -16,7 +16,7 @@ const EXIT_ACTIONS = {
   owner: {
     verb: 'Delete',
     icon: 'trash-outline',
-    consequence: 'The folder goes away for every member. The saves stay in each person’s library.',
+    consequence: 'Only the folder is deleted. Each save stays in the library of whoever saved it.',
     successMessage: 'Folder deleted',
   },
   member: {

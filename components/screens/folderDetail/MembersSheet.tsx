@@ -4,12 +4,11 @@ import { useRemoveMember } from '../../../hooks/useFolders';
 import { useProfile } from '../../../hooks/useSession';
 import type { Folder, FolderMember } from '../../../services/api/types';
 import { Avatar } from '../../ui/Avatar';
+import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { requestConfirmation } from '../../ui/ConfirmationHost';
-import { IconButton } from '../../ui/IconButton';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { textColors } from '../../ui/theme';
 import { showErrorToast } from '../../ui/toasts';
 
 interface MembersSheetProps {
@@ -41,7 +40,7 @@ export function MembersSheet({ folder, isOwner, onClose }: MembersSheetProps) {
           <View
             key={member.user_id}
             role="listitem"
-            className="min-h-14 flex-row items-center gap-3"
+            className="min-h-14 flex-row items-center gap-3 py-1"
           >
             <Avatar initials={member.initials} size={44} />
             <Text variant="subheading" numberOfLines={2} className="flex-1">
@@ -49,12 +48,13 @@ export function MembersSheet({ folder, isOwner, onClose }: MembersSheetProps) {
                 ? `${member.display_name} (you)`
                 : member.display_name}
             </Text>
-            {member.role === 'owner' && <Chip label="Owner" color={textColors.accent} />}
+            {member.role === 'owner' && <Chip label="Owner" />}
             {isOwner && member.role !== 'owner' && (
-              <IconButton
-                icon="person-remove-outline"
-                label={`Remove ${member.display_name}`}
-                size={20}
+              <Button
+                isCompact
+                label="Remove"
+                variant="secondary"
+                accessibilityLabel={`Remove ${member.display_name}`}
                 isLoading={removeMember.isPending && removeMember.variables === member.user_id}
                 onPress={() => confirmRemoval(member)}
               />

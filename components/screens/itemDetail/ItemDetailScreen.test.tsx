@@ -78,6 +78,15 @@ describe('content', () => {
     expect(screen.getAllByText(/^Paragraph/).length).toBeLessThan(50);
   });
 
+  test('marks a rough transcript in the reader too', async () => {
+    const transcript = 'Boil the water. '.repeat(300);
+    await openItem({ transcript, processing_notice: 'low_accuracy_transcript' });
+
+    await pressButton('Continue reading');
+
+    expect(await screen.findByText(/Rough transcript/)).toBeOnTheScreen();
+  });
+
   test('says that the full text needs a connection when only the card is cached', async () => {
     api.fail('GET /items/{id}', 'network');
     await openItem({ summary: 'A quick dinner.' });

@@ -2,7 +2,7 @@ import { useDeleteItem, useItem } from '../../../hooks/useItems';
 import { useProfile } from '../../../hooks/useSession';
 import { canEditItem } from '../../../utils/permissions';
 import { DeletedItemState } from '../../items/DeletedItemState';
-import { formatItemType } from '../../items/sources';
+import { formatItemType } from '../../items/itemText';
 import type { StackScreenProps } from '../../navigation/routes';
 import { Card } from '../../ui/Card';
 import { requestConfirmation } from '../../ui/ConfirmationHost';
@@ -14,9 +14,9 @@ import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Skeleton, SkeletonLine } from '../../ui/Skeleton';
 import { showErrorToast, showToast } from '../../ui/toasts';
+import { CategoryAndFolders } from './CategoryAndFolders';
 import { ItemOverview } from './ItemOverview';
 import { ItemTextSections } from './ItemTextSections';
-import { CategoryAndFolders } from './CategoryAndFolders';
 import { ProcessingStatus } from './ProcessingStatus';
 import { ReprocessButton } from './ReprocessButton';
 import { SummaryCard } from './SummaryCard';
@@ -52,7 +52,7 @@ export function ItemDetailScreen({ navigation, route }: StackScreenProps<'ItemDe
   return (
     <Screen>
       <Header
-        title={item ? formatItemType(item) : 'Save'}
+        title={item ? formatItemType(item) : 'Saved link'}
         onBack={navigation.goBack}
         actions={
           isEditable && (

@@ -6,10 +6,10 @@ import { openOriginal } from '../../../services/openOriginal';
 import { FolderPickerSheet } from '../../folders/FolderPickerSheet';
 import { ItemCover } from '../../items/ItemCover';
 import { ItemMetadata } from '../../items/ItemMetadata';
+import { ItemTitle } from '../../items/ItemTitle';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { formatDate } from '../../ui/formatting';
-import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toasts';
 
 interface ItemOverviewProps {
@@ -32,9 +32,7 @@ export function ItemOverview({ item, isEditable }: ItemOverviewProps) {
         <ItemCover isLarge item={item} />
       </Card>
       <View className="gap-1.5">
-        <Text selectable role="heading" variant="title">
-          {item.title}
-        </Text>
+        <ItemTitle item={item} />
         <ItemMetadata item={item} detail={`Saved ${formatDate(item.created_at)}`} />
       </View>
       <View className="flex-row flex-wrap gap-2">

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { Item } from '../../../services/api/types';
-import { getTextCaveat } from '../../items/processingMessages';
+import { TextCaveat } from '../../items/TextCaveat';
 import { TEXT_SECTIONS, type TextSectionField } from '../../items/textSections';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -14,7 +14,6 @@ import { IconCircle } from '../../ui/IconCircle';
 import { parseTextBlocks } from '../../ui/parseTextBlocks';
 import { Text } from '../../ui/Text';
 import { TextBlockView } from '../../ui/TextBlockView';
-import { textColors } from '../../ui/theme';
 
 /** Holds a typical recipe. A longer text shows an excerpt and continues in the reader. */
 const MAX_INLINE_LENGTH = 3000;
@@ -39,7 +38,6 @@ export function TextSection({ item, field, text }: TextSectionProps) {
   const navigation = useNavigation();
   const [isExpanded, setIsExpanded] = useState(true);
   const { title, icon, hue } = TEXT_SECTIONS[field];
-  const caveat = getTextCaveat(item, field);
   const isExcerpt = text.length > MAX_INLINE_LENGTH;
   const blocks = useMemo(
     () => parseTextBlocks(isExcerpt ? extractExcerpt(text) : text),
@@ -71,17 +69,10 @@ export function TextSection({ item, field, text }: TextSectionProps) {
       </View>
       {isExpanded && (
         <View className="gap-3 px-4 pb-4">
+          <TextCaveat item={item} field={field} />
           {blocks.map((block, index) => (
             <TextBlockView key={index} block={block} />
           ))}
-          {caveat && (
-            <View className="flex-row gap-1.5">
-              <Icon name="information-circle-outline" size={17} color={textColors.tertiary} />
-              <Text variant="caption" tone="tertiary" className="flex-1">
-                {caveat}
-              </Text>
-            </View>
-          )}
           {isExcerpt && (
             <Button
               isCompact

@@ -25,7 +25,7 @@ export function EmptyLibrary() {
         title="Share a post or link here from any app"
         message="Tuckaway watches the video or reads the page, so you can find it again by any word."
       >
-        <Button label="Paste a link" icon="link" onPress={openAddLinkSheet} />
+        <Button label="Add a link" icon="link" onPress={openAddLinkSheet} />
       </EmptyState>
       <Card className="gap-3 p-4">
         <Text role="heading" variant="subheading">

@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import { useEntitlement } from '../../../hooks/useBilling';
 import type { StackScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
-import { FeatureList, type Feature } from '../../ui/FeatureList';
+import { FeatureCard, type Feature } from '../../ui/FeatureCard';
 import { Header } from '../../ui/Header';
 import { Logo } from '../../ui/Logo';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
 import { hues } from '../../ui/theme';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
 import { formatEntitlement } from './formatEntitlement';
 import { PurchaseForm } from './PurchaseForm';
 import { useRestoreAction } from './useRestoreAction';
@@ -39,13 +39,14 @@ const BENEFITS: Feature[] = [
 export function PlanScreen({ navigation }: StackScreenProps<'Plan'>) {
   const { data: entitlement } = useEntitlement();
   const { restore, isRestoring } = useRestoreAction();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <Screen>
       <Header title="Plan" onBack={navigation.goBack} />
       <ScrollContent>
         <View className="flex-row items-center gap-3">
-          <Logo size={72} />
+          <Logo size={isShortWindow ? 56 : 72} />
           <View className="flex-1 gap-0.5">
             <Text role="heading" variant="title">
               {entitlement?.pro ? 'You’re on Pro' : 'Tuckaway Pro'}
@@ -55,9 +56,7 @@ export function PlanScreen({ navigation }: StackScreenProps<'Plan'>) {
             </Text>
           </View>
         </View>
-        <Card className="p-4">
-          <FeatureList features={BENEFITS} />
-        </Card>
+        <FeatureCard features={BENEFITS} />
         {entitlement?.pro ? (
           <>
             <Button label="Done" onPress={navigation.goBack} />

@@ -1,4 +1,5 @@
 import { useDeleteAccount, useExportAccount } from '../../../hooks/useAccount';
+import { useEntitlement } from '../../../hooks/useBilling';
 import { useFolders } from '../../../hooks/useFolders';
 import { useProfile, useSignOut } from '../../../hooks/useSession';
 import type { Folder } from '../../../services/api/types';
@@ -10,13 +11,13 @@ import { OptionRow } from '../../ui/OptionRow';
 import { showErrorToast, showToast } from '../../ui/toasts';
 import { useRestoreAction } from '../plan/useRestoreAction';
 
-function describeAccountDeletion(sharedFolders: Folder[]): string {
+function describeAccountDeletion(sharedFolders: Folder[], isSubscribed: boolean): string {
   const folderNames = sharedFolders.map((folder) => `“${folder.name}”`).join(', ');
 
   return [
     'All your saves, questions and folders will be deleted for good.',
     folderNames && `The people you share with will lose ${folderNames}, but keep their own saves.`,
-    'A subscription has to be cancelled in your app store.',
+    isSubscribed && 'This doesn’t end your subscription. Cancel it in your app store.',
   ]
     .filter(Boolean)
     .join('\n\n');
@@ -25,6 +26,7 @@ function describeAccountDeletion(sharedFolders: Folder[]): string {
 export function AccountActions() {
   const profile = useProfile();
   const { data: folders = [] } = useFolders();
+  const { data: entitlement } = useEntitlement();
   const { restore, isRestoring } = useRestoreAction();
   const exportAccount = useExportAccount();
   const signOut = useSignOut();
@@ -41,6 +43,7 @@ export function AccountActions() {
       title: 'Delete your account?',
       message: describeAccountDeletion(
         folders.filter((folder) => isShared(folder) && isFolderOwner(folder, profile)),
+        entitlement?.pro !== false,
       ),
       confirmLabel: 'Delete',
       onConfirm: () =>

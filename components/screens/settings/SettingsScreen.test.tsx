@@ -20,6 +20,12 @@ test('shows the account', async () => {
   expect(await screen.findByText(api.user.display_name)).toBeOnTheScreen();
 });
 
+test('shows the user’s initials', async () => {
+  await openSettings();
+
+  expect(await screen.findByText('AR')).toBeOnTheScreen();
+});
+
 test('shows this week’s usage', async () => {
   api.usage = { save_count: 3, question_count: 7 };
   await openSettings();
@@ -78,6 +84,15 @@ test('names only the shared folders before deleting the account', async () => {
 
   expect(screen.getByText(/will lose “Dinners”, but/)).toBeOnTheScreen();
   expect(screen.queryByText(/Gifts/)).toBeNull();
+});
+
+test('tells a subscriber that deleting the account does not end the subscription', async () => {
+  api.entitlement = { pro: true, product: 'yearly', expires_at: null };
+  await openSettings();
+
+  await pressButton('Delete account');
+
+  expect(screen.getByText(/doesn’t end your subscription/)).toBeOnTheScreen();
 });
 
 test('deletes the account after confirmation', async () => {

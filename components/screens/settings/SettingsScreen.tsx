@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
 import { useProfile } from '../../../hooks/useSession';
+import { getInitials } from '../../../utils/initials';
 import { AffiliationDisclaimer } from '../../ui/AffiliationDisclaimer';
+import { Avatar } from '../../ui/Avatar';
 import { Header } from '../../ui/Header';
-import { IconCircle } from '../../ui/IconCircle';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
@@ -19,7 +20,7 @@ export function SettingsScreen() {
       <ScrollContent>
         {profile && (
           <View className="flex-row items-center gap-3">
-            <IconCircle icon="person" size={56} />
+            <Avatar initials={getInitials(profile.display_name)} size={60} />
             <View className="flex-1">
               <Text variant="heading" numberOfLines={2}>
                 {profile.display_name}

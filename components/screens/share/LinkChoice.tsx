@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { getHostname, getSource } from '../../../utils/links';
-import { formatUrl, SOURCE_STYLES } from '../../items/sources';
+import { formatUrl, getHostname, getSource } from '../../../utils/links';
+import { SOURCE_STYLES } from '../../items/sources';
 import { OptionRow } from '../../ui/OptionRow';
 import { Text } from '../../ui/Text';
 

@@ -5,8 +5,7 @@ import { usePendingInvite } from '../../../hooks/useInvites';
 import { useSignIn } from '../../../hooks/useSession';
 import { useDraftShare } from '../../../hooks/useShares';
 import { AffiliationDisclaimer } from '../../ui/AffiliationDisclaimer';
-import { Card } from '../../ui/Card';
-import { FeatureList, type Feature } from '../../ui/FeatureList';
+import { FeatureCard, type Feature } from '../../ui/FeatureCard';
 import { Logo } from '../../ui/Logo';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -57,9 +56,7 @@ export function SignInScreen() {
               Save it now. Find it when you need it.
             </Text>
           </View>
-          <Card className="p-4">
-            <FeatureList features={BENEFITS} />
-          </Card>
+          <FeatureCard features={BENEFITS} />
         </ScrollView>
         <View className="gap-3 px-6 pt-2">
           {signIn.isError ? (
@@ -80,8 +77,9 @@ function PendingActionNotice() {
   const draft = useDraftShare();
   const invite = usePendingInvite();
 
-  if (draft?.urls.length)
+  if (draft?.urls.length) {
     return <Notice tone="info" icon="link" title="Sign in to save your link" />;
+  }
   if (invite.code) return <Notice tone="info" icon="people" title="Sign in to join the folder" />;
   return null;
 }

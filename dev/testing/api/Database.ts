@@ -10,6 +10,7 @@ import type {
   Question,
 } from '../../../services/api/types';
 import { toItemSummary } from '../../../services/cache/itemCache';
+import { getInitials } from '../../../utils/initials';
 import { getSource } from '../../../utils/links';
 import { getDeviceTimeZone } from '../../../utils/timeZone';
 
@@ -194,7 +195,7 @@ export class Database {
       members: folder.members.map((member) => ({
         user_id: member.id,
         display_name: member.display_name,
-        initials: getInitials(member),
+        initials: getInitials(member.display_name),
         role: member === owner ? 'owner' : 'member',
       })),
       cover_items: items
@@ -214,8 +215,4 @@ export class Database {
 
 export function viewInvite({ inviteCode }: FolderRow) {
   return { invite_code: inviteCode, invite_url: `https://api.example/join/${inviteCode}` };
-}
-
-export function getInitials({ display_name: displayName }: Profile): string {
-  return displayName.replace(/(\S)\S*\s*/g, '$1').toUpperCase();
 }

@@ -1,5 +1,6 @@
 import type { Route } from '../../../services/api/routes';
-import { getInitials, viewInvite, type FolderRow } from './Database';
+import { getInitials } from '../../../utils/initials';
+import { viewInvite, type FolderRow } from './Database';
 import { paginate, throwError, type HandlerContext, type Handlers } from './handlerSupport';
 import { getOwnItem } from './itemHandlers';
 
@@ -68,7 +69,7 @@ export const folderHandlers: Handlers<
     const { folder, isMember, isFull } = getInvitation(context, path.code);
     return {
       name: folder.name,
-      owner_initials: getInitials(folder.members[0]),
+      owner_initials: getInitials(folder.members[0].display_name),
       member_count: folder.members.length,
       is_full: isFull,
       folder_id: isMember ? folder.id : null,

@@ -5,6 +5,7 @@ import workerpool from 'workerpool';
 
 /** `.ts` under tsx and `.js` in the compiled build. */
 const MODULE_EXTENSION = extname(import.meta.url);
+const ENTRY_PATH = fileURLToPath(new URL(`./taskProcess${MODULE_EXTENSION}`, import.meta.url));
 const CLOSE_TIMEOUT_MS = 1_500;
 
 type TaskMap<Tasks> = Record<keyof Tasks, (input: never) => unknown>;
@@ -35,10 +36,11 @@ export class TaskPool<Tasks extends TaskMap<Tasks>> {
   private readonly pool: workerpool.Pool;
 
   constructor({ moduleUrl, processCount, environment }: TaskPoolOptions) {
-    this.pool = workerpool.pool(fileURLToPath(moduleUrl) + MODULE_EXTENSION, {
+    this.pool = workerpool.pool(ENTRY_PATH, {
       workerType: 'process',
       minWorkers: processCount,
       maxWorkers: processCount,
+      forkArgs: [moduleUrl.href + MODULE_EXTENSION],
       forkOpts: {
         execArgv: process.execArgv,
         serialization: 'advanced',

@@ -1,7 +1,8 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import type pg from 'pg';
+import { IS_PRO } from '../billing/entitlements.js';
 import type { Database } from '../db/pool.js';
-import { prepare, queryOptionalRow, queryRow, withTransaction } from '../db/query.js';
+import { prepare, queryOptionalRow, queryRow, queryRows, withTransaction } from '../db/query.js';
 import { ApiError } from '../http/apiError.js';
 
 const ACCESS_TOKEN_LIFETIME = '15 minutes';
@@ -9,13 +10,30 @@ const REFRESH_TOKEN_LIFETIME = '180 days';
 /** A used refresh token stays valid this long, so that a lost response can be requested again. */
 const ROTATION_GRACE_PERIOD = '2 minutes';
 
+const SELECT_CALLERS = prepare(`
+  SELECT (
+    SELECT json_build_object('userId', user_id, 'isPro', ${IS_PRO})
+    FROM session_tokens
+    JOIN sessions ON sessions.id = session_tokens.session_id
+    LEFT JOIN entitlements USING (user_id)
+    WHERE access_token_hash = tokens.hash AND access_expires_at > now()
+  ) AS caller
+  FROM unnest($1::bytea[]) WITH ORDINALITY AS tokens (hash, position)
+  ORDER BY position`);
+
+/** The signed-in user who sent a request. */
+export interface Caller {
+  userId: string;
+  isPro: boolean;
+}
+
 interface TokenPair {
   access_token: string;
   refresh_token: string;
 }
 
 const generateToken = () => randomBytes(32).toString('base64url');
-const hashToken = (token: string) => createHash('sha256').update(token).digest();
+const hashToken = (token: string) => hash('sha256', token, 'buffer');
 
 async function issueTokenPair(db: Database, sessionId: string): Promise<TokenPair> {
   const pair = { access_token: generateToken(), refresh_token: generateToken() };
@@ -77,20 +95,29 @@ export async function revokeSession(db: Database, refreshToken: string): Promise
   );
 }
 
-export async function findUserId(db: Database, accessToken: string): Promise<string | undefined> {
-  const session = await queryOptionalRow<{ user_id: string }>(
-    db,
-    prepare(`SELECT sessions.user_id
-     FROM session_tokens
-     JOIN sessions ON sessions.id = session_tokens.session_id
-     WHERE access_token_hash = $1 AND access_expires_at > now()`),
-    [hashToken(accessToken)],
-  );
-  return session?.user_id;
+/** Returns the caller of each token in order, and null for a token that is unknown or expired. */
+export async function findCallers(
+  db: Database,
+  accessTokens: readonly string[],
+): Promise<(Caller | null)[]> {
+  const rows = await queryRows<{ caller: Caller | null }>(db, SELECT_CALLERS, [
+    accessTokens.map(hashToken),
+  ]);
+  return rows.map((row) => row.caller);
 }
 
-export async function deleteExpiredTokens(db: Database): Promise<void> {
+/** Deletes the expired token pairs, and each session that has no other pair. */
+export async function deleteExpiredSessions(db: Database): Promise<void> {
   await db.query(
-    'DELETE FROM session_tokens WHERE refresh_expires_at < now() AND access_expires_at < now()',
+    `WITH expired_tokens AS (
+       DELETE FROM session_tokens
+       WHERE refresh_expires_at < now() AND access_expires_at < now()
+       RETURNING session_id
+     )
+     DELETE FROM sessions
+     WHERE id IN (SELECT session_id FROM expired_tokens)
+       AND NOT EXISTS (
+         SELECT FROM session_tokens WHERE session_id = sessions.id AND refresh_expires_at >= now()
+       )`,
   );
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Database } from '../db/pool.js';
-import { prepare, queryOptionalRow } from '../db/query.js';
+import { queryOptionalRow } from '../db/query.js';
 import { orNull, timestampSchema } from '../http/commonSchemas.js';
 import { PRODUCTS, type Subscription } from './receiptVerifier.js';
 
@@ -13,12 +13,15 @@ export const entitlementSchema = z
   .meta({ id: 'Entitlement' });
 type Entitlement = z.infer<typeof entitlementSchema>;
 
+/** Whether the row of `entitlements` is in force. It is false for the null row of an outer join. */
+export const IS_PRO = `(
+  entitlements.pro IS TRUE AND coalesce(entitlements.expires_at > now(), true)
+)`;
+
 export async function getEntitlement(db: Database, userId: string): Promise<Entitlement> {
   const entitlement = await queryOptionalRow<Entitlement>(
     db,
-    prepare(`SELECT pro AND coalesce(expires_at > now(), true) AS pro, product, expires_at
-     FROM entitlements
-     WHERE user_id = $1`),
+    `SELECT ${IS_PRO} AS pro, product, expires_at FROM entitlements WHERE user_id = $1`,
     [userId],
   );
   return entitlement ?? { pro: false, product: null, expires_at: null };

@@ -1,7 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
+import PgBoss from 'pg-boss';
 import type { Logger } from '../logger.js';
-import { installJobQueues } from '../processing/jobQueue.js';
+import { QUEUE_NAMES } from '../processing/jobQueue.js';
 
 const MIGRATION_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
@@ -16,4 +17,14 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
   });
   for (const { name } of migrations) logger.info(`Applied migration ${name}`);
   await installJobQueues(databaseUrl);
+}
+
+async function installJobQueues(databaseUrl: string): Promise<void> {
+  const boss = new PgBoss({ connectionString: databaseUrl, supervise: false, schedule: false });
+  await boss.start();
+  try {
+    for (const name of QUEUE_NAMES) await boss.createQueue(name);
+  } finally {
+    await boss.stop({ graceful: false });
+  }
 }

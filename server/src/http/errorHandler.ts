@@ -25,6 +25,7 @@ export function toApiError(error: unknown): ApiError {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, next) => {
+    if (response.destroyed) return logger.warn({ err: error }, 'Response was interrupted');
     if (response.headersSent) return next(error);
     const { status, code, message } = toApiError(error);
     if (status >= 500) logger.error({ err: error }, 'Request failed');

@@ -13,7 +13,7 @@ const positionSchema = z.object({
 /** The sort key of a page's last row. The next page holds the rows that sort below it. */
 export type PagePosition = z.infer<typeof positionSchema>;
 
-const FIRST_POSITION: PagePosition = {
+export const FIRST_POSITION: PagePosition = {
   timestamp: 'infinity',
   id: 'ffffffff-ffff-ffff-ffff-ffffffffffff',
 };

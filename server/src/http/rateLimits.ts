@@ -24,7 +24,9 @@ function createLimiter(limit: number, options: Partial<Options> = {}): RequestHa
 export function createRateLimiters(
   config: ApiConfig,
 ): Record<RouteRateLimit | 'total', RequestHandler> {
-  const perUser: Partial<Options> = { keyGenerator: (_request, { locals }) => locals.userId };
+  const perUser: Partial<Options> = {
+    keyGenerator: (_request, { locals }) => locals.caller.userId,
+  };
   return {
     total: createLimiter(config.RATE_LIMIT_TOTAL, perUser),
     saves: createLimiter(config.RATE_LIMIT_SAVES, perUser),

@@ -15,7 +15,7 @@ interface RouteContract<Params, Query, Body, Result> {
   body?: Body;
   /** The JSON response. Without it or `content`, the route answers 204. */
   result?: Result;
-  /** A response other than JSON, which the handler writes itself. */
+  /** A response that the handler writes itself. */
   content?: { type: string; schema: z.ZodType };
   /** Success statuses of `result`; the handler selects any but the first. Defaults to 200. */
   statuses?: number[];
@@ -50,12 +50,14 @@ interface RouteDefinition<Params, Query, Body, Result, Caller> extends RouteCont
   ): Promise<z.input<Result>> | z.input<Result>;
 }
 
+const unknownSchema = z.unknown();
+
 function parseInput<Schema extends z.ZodType>(
   schema: Schema | undefined,
   value: unknown,
   errorCode: ErrorCode,
 ): z.output<Schema> {
-  const parsed = (schema ?? z.unknown()).safeParse(value);
+  const parsed = (schema ?? unknownSchema).safeParse(value);
   if (!parsed.success) throw new ApiError(errorCode, z.prettifyError(parsed.error));
   return parsed.data as z.output<Schema>;
 }
@@ -68,29 +70,33 @@ function createRouteFactory<Caller>(isPublic: boolean, getCaller: (response: Res
     Result extends z.ZodType = z.ZodVoid,
   >(
     definition: RouteDefinition<Params, Query, Body, Result, Caller>,
-  ): Route => ({
-    ...definition,
-    isPublic,
-    async run(context) {
-      const { request, response } = context;
-      const input = {
-        ...context,
-        ...getCaller(response),
-        // A malformed id names no resource.
-        params: parseInput(definition.params, request.params, 'not_found'),
-        query: parseInput(definition.query, request.query, 'invalid_request'),
-        body: parseInput(definition.body, request.body, 'invalid_request'),
-      };
-      response.status(definition.statuses?.[0] ?? 200);
-      const result = await definition.handle(input);
-      // Parsing drops every field that the schema does not declare.
-      if (definition.result) response.json(definition.result.parse(result));
-      else if (!definition.content) response.status(204).end();
-    },
-  });
+  ): Route => {
+    const resultSchema = definition.result && z.compile(definition.result);
+    return {
+      ...definition,
+      isPublic,
+      async run({ services, baseUrl, request, response }) {
+        response.status(definition.statuses?.[0] ?? 200);
+        const result = await definition.handle({
+          services,
+          baseUrl,
+          request,
+          response,
+          // A malformed id names no resource.
+          params: parseInput(definition.params, request.params, 'not_found'),
+          query: parseInput(definition.query, request.query, 'invalid_request'),
+          body: parseInput(definition.body, request.body, 'invalid_request'),
+          ...getCaller(response),
+        });
+        // Parsing drops every field that the schema does not declare.
+        if (resultSchema) response.json(resultSchema.parse(result));
+        else if (!definition.content) response.status(204).end();
+      },
+    };
+  };
 }
 
 /** Defines a route for signed-in users. Its schemas validate each call and document it. */
-export const defineRoute = createRouteFactory(false, ({ locals }) => ({ userId: locals.userId }));
+export const defineRoute = createRouteFactory(false, ({ locals }) => locals.caller);
 
 export const definePublicRoute = createRouteFactory(true, () => ({}));

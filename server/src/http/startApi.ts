@@ -10,6 +10,7 @@ import { openResources } from '../openResources.js';
 import type { FetchPolicy } from '../processing/download/fetchPolicy.js';
 import type { Service } from '../runProcess.js';
 import { createApp } from './createApp.js';
+import { createServer } from './createServer.js';
 
 const IDLE_CONNECTION_CHECK_MS = 100;
 
@@ -29,7 +30,7 @@ export async function startApi(
 ): Promise<Service & { port: number }> {
   const resources = await openResources(config, fetchPolicy, logger);
   const app = createApp({ ...resources, idTokenVerifier, receiptVerifier }, config, middleware);
-  const server = app.listen(config.PORT);
+  const server = createServer(app).listen(config.PORT);
   await once(server, 'listening').catch((error: unknown) => {
     throw new StartupError(`Cannot listen on PORT ${config.PORT}. ${String(error)}`);
   });

@@ -1,21 +1,27 @@
 import type { Database } from '../db/pool.js';
 import { prepare, queryOptionalRow, queryRows } from '../db/query.js';
 import { ApiError } from '../http/apiError.js';
-import { splitPage, type PageQuery } from '../http/pagination.js';
+import {
+  FIRST_POSITION,
+  splitPage,
+  type PagePosition,
+  type PageQuery,
+} from '../http/pagination.js';
 import type { Category } from './itemEnums.js';
 import {
   addThumbnailUrl,
+  ITEM_DETAIL_COLUMNS,
   ITEM_SUMMARY_COLUMNS,
   type ItemSummaryRow,
   type ThumbnailRow,
 } from './itemRows.js';
 import type { Item, ItemPage } from './itemSchemas.js';
 
+const ITEM_BATCH_SIZE = 100;
+
 /** Selects whole items as the user $1 sees them. */
 const SELECT_VISIBLE_ITEMS = `
-  SELECT ${ITEM_SUMMARY_COLUMNS},
-    items.caption, items.transcript, items.screen_text, items.page_text,
-    (SELECT display_name FROM profiles WHERE id = items.owner_id) AS owner_display_name,
+  SELECT ${ITEM_DETAIL_COLUMNS},
     ARRAY(
       SELECT json_build_object('id', folders.id, 'name', folders.name)
       FROM folder_items
@@ -25,6 +31,21 @@ const SELECT_VISIBLE_ITEMS = `
       ORDER BY folder_items.added_at
     ) AS folders
   FROM visible_items($1) AS items`;
+
+const SELECT_VISIBLE_ITEM = prepare(`${SELECT_VISIBLE_ITEMS} WHERE items.id = $2`);
+
+const SELECT_OWN_ITEM_PAGE = prepare(`
+  SELECT ${ITEM_SUMMARY_COLUMNS}
+  FROM items
+  WHERE owner_id = $1
+    AND ($2::item_category IS NULL OR category = $2)
+    AND (created_at, id) < ($3, $4)
+  ORDER BY created_at DESC, id DESC
+  LIMIT $5`);
+
+function getItemPosition(row: ItemSummaryRow): PagePosition {
+  return { timestamp: row.created_at, id: row.id };
+}
 
 function createItemNotFoundError(itemId: string): ApiError {
   return new ApiError('not_found', `Item ${itemId} was not found`);
@@ -36,26 +57,32 @@ export async function getItem(
   itemId: string,
   baseUrl: string,
 ): Promise<Item> {
-  const row = await queryOptionalRow<ThumbnailRow<Item>>(
-    db,
-    prepare(`${SELECT_VISIBLE_ITEMS} WHERE items.id = $2`),
-    [userId, itemId],
-  );
+  const row = await queryOptionalRow<ThumbnailRow<Item>>(db, SELECT_VISIBLE_ITEM, [userId, itemId]);
   if (!row) throw createItemNotFoundError(itemId);
   return addThumbnailUrl(row, baseUrl);
 }
 
-export async function listAllOwnItems(
+/** Yields the user's own whole items, newest first, with only one batch in memory. */
+export async function* iterateOwnItems(
   db: Database,
   userId: string,
   baseUrl: string,
-): Promise<Item[]> {
-  const rows = await queryRows<ThumbnailRow<Item>>(
-    db,
-    `${SELECT_VISIBLE_ITEMS} WHERE items.owner_id = $1 ORDER BY items.created_at DESC`,
-    [userId],
-  );
-  return rows.map((row) => addThumbnailUrl(row, baseUrl));
+): AsyncGenerator<Item> {
+  let position = FIRST_POSITION;
+  for (;;) {
+    const rows = await queryRows<ThumbnailRow<Item>>(
+      db,
+      `${SELECT_VISIBLE_ITEMS}
+       WHERE items.owner_id = $1 AND (items.created_at, items.id) < ($2, $3)
+       ORDER BY items.created_at DESC, items.id DESC
+       LIMIT $4`,
+      [userId, position.timestamp, position.id, ITEM_BATCH_SIZE],
+    );
+    const lastRow = rows.at(-1);
+    if (!lastRow) return;
+    position = getItemPosition(lastRow);
+    yield* rows.map((row) => addThumbnailUrl(row, baseUrl));
+  }
 }
 
 export async function listOwnItems(
@@ -64,18 +91,14 @@ export async function listOwnItems(
   { category, cursor, limit }: PageQuery & { category?: Category },
   baseUrl: string,
 ): Promise<ItemPage> {
-  const rows = await queryRows<ItemSummaryRow>(
-    db,
-    prepare(`SELECT ${ITEM_SUMMARY_COLUMNS}
-     FROM items
-     WHERE owner_id = $1
-       AND ($2::item_category IS NULL OR category = $2)
-       AND (created_at, id) < ($3, $4)
-     ORDER BY created_at DESC, id DESC
-     LIMIT $5`),
-    [userId, category, cursor.timestamp, cursor.id, limit + 1],
-  );
-  const page = splitPage(rows, limit, (row) => ({ timestamp: row.created_at, id: row.id }));
+  const rows = await queryRows<ItemSummaryRow>(db, SELECT_OWN_ITEM_PAGE, [
+    userId,
+    category,
+    cursor.timestamp,
+    cursor.id,
+    limit + 1,
+  ]);
+  const page = splitPage(rows, limit, getItemPosition);
   return {
     items: page.rows.map((row) => addThumbnailUrl(row, baseUrl)),
     next_cursor: page.nextCursor,

@@ -25,15 +25,17 @@ export const itemRoutes = [
     statuses: [201, 200],
     errors: ['invalid_url', 'save_limit_reached', 'folder_not_found'],
     rateLimit: 'saves',
-    async handle({ services, userId, body, baseUrl, response }) {
-      const { itemId, isDuplicate } = await saveItem(services, {
+    async handle({ services, userId, isPro, body, baseUrl, response }) {
+      const share = {
         userId,
+        isPro,
         url: body.url,
         caption: body.caption || undefined,
         folderId: body.folder_id ?? undefined,
-      });
+      };
+      const { item, isDuplicate } = await saveItem(services, share, baseUrl);
       if (isDuplicate) response.status(200);
-      return getItem(services.pool, userId, itemId, baseUrl);
+      return item;
     },
   }),
 
@@ -95,7 +97,7 @@ export const itemRoutes = [
     rateLimit: 'retries',
     async handle({ services, userId, params, baseUrl }) {
       await assertItemOwner(services.pool, userId, params.id);
-      await retryItem(services, userId, params.id);
+      await retryItem(services.pool, userId, params.id);
       return getItem(services.pool, userId, params.id, baseUrl);
     },
   }),

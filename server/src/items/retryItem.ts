@@ -1,6 +1,6 @@
+import type pg from 'pg';
 import { queryOptionalRow, withTransaction } from '../db/query.js';
-import type { ApiServices } from '../http/apiServices.js';
-import { selectQueue } from '../processing/jobQueue.js';
+import { requeueItem, selectQueue } from '../processing/jobQueue.js';
 import { chargeUsage } from '../usage/usage.js';
 import type { ItemKind, ItemStatus } from './itemEnums.js';
 
@@ -8,11 +8,7 @@ import type { ItemKind, ItemStatus } from './itemEnums.js';
  * Starts a new run for a ready or failed item, and ends the wait of one that is between attempts.
  * An item that is due or processing is left alone.
  */
-export function retryItem(
-  { pool, jobQueue }: ApiServices,
-  userId: string,
-  itemId: string,
-): Promise<void> {
+export function retryItem(pool: pg.Pool, userId: string, itemId: string): Promise<void> {
   return withTransaction(pool, async (db) => {
     const item = await queryOptionalRow<{ status: ItemStatus; kind: ItemKind }>(
       db,
@@ -24,7 +20,7 @@ export function retryItem(
     );
     if (!item) return;
     if (item.status === 'failed') await chargeUsage(db, 'saves', userId, itemId);
-    await jobQueue.enqueueItem(db, itemId, selectQueue(item.kind));
+    await requeueItem(db, itemId, selectQueue(item.kind));
     if (item.status !== 'queued') {
       await db.query('UPDATE items SET failure_count = 0, error = NULL WHERE id = $1', [itemId]);
     }

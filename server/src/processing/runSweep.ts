@@ -1,4 +1,4 @@
-import { deleteExpiredTokens } from '../auth/sessions.js';
+import { deleteExpiredSessions } from '../auth/sessions.js';
 import { purgeDeletedMedia } from '../media/purgeDeletedMedia.js';
 import { failAbandonedQuestions } from '../questions/abandonedQuestions.js';
 import { recoverAbandonedAttempts } from './attempts/failAttempt.js';
@@ -12,7 +12,7 @@ export async function runSweep(services: WorkerServices): Promise<void> {
     recoverAbandonedAttempts(services),
     failAbandonedQuestions(services.pool),
     purgeDeletedMedia(services),
-    deleteExpiredTokens(services.pool),
+    deleteExpiredSessions(services.pool),
   ]);
   for (const result of results) {
     if (result.status === 'rejected') services.logger.error({ err: result.reason }, 'Sweep failed');

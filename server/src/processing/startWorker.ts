@@ -6,6 +6,7 @@ import type { Service } from '../runProcess.js';
 import { claimAttempt } from './attempts/attempt.js';
 import { runAttempt } from './attempts/runAttempt.js';
 import type { FetchPolicy } from './download/fetchPolicy.js';
+import { JobConsumer } from './jobConsumer.js';
 import type { QueueName } from './jobQueue.js';
 import { closeReaders, createReaders } from './readers.js';
 import { runSweep } from './runSweep.js';
@@ -21,7 +22,9 @@ export async function startWorker(
   logger: Logger,
 ): Promise<Service> {
   const resources = await openResources(config, fetchPolicy, logger);
-  const services = { ...resources, ...createReaders(config, fetchPolicy, resources), config };
+  const jobConsumer = await JobConsumer.start(resources.pool, logger);
+  const readers = createReaders(config, fetchPolicy, resources);
+  const services = { ...resources, ...readers, config, jobConsumer };
   const stopController = new AbortController();
   const loops = [
     consumeQueue(services, 'pages', config.PAGE_CONCURRENCY, stopController.signal),
@@ -34,7 +37,7 @@ export async function startWorker(
     async stop() {
       stopController.abort();
       await Promise.all(loops);
-      await closeReaders(services);
+      await Promise.all([closeReaders(readers), jobConsumer.stop()]);
       await resources.close();
     },
   };

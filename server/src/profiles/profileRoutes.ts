@@ -1,3 +1,4 @@
+import { pipeline } from 'node:stream/promises';
 import { z } from 'zod';
 import { defineRoute } from '../http/route.js';
 import { purgeDeletedMedia } from '../media/purgeDeletedMedia.js';
@@ -40,7 +41,10 @@ export const profileRoutes = [
     method: 'get',
     path: '/me/export',
     summary: 'Export all items, folders and questions',
-    result: accountExportSchema,
-    handle: ({ services, userId, baseUrl }) => exportAccount(services.pool, userId, baseUrl),
+    content: { type: 'application/json', schema: accountExportSchema },
+    async handle({ services, userId, baseUrl, response }) {
+      const chunks = await exportAccount(services.pool, userId, baseUrl);
+      await pipeline(chunks, response.type('json'));
+    },
   }),
 ];

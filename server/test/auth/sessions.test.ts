@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { deleteExpiredSessions } from '../../src/auth/sessions.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -74,4 +75,29 @@ test("logout keeps the user's other sessions", async () => {
 test('a refresh token is not accepted as an access token', async () => {
   const { session } = await server.signIn();
   expect((await getProfile({ access_token: session.refresh_token })).status).toBe(401);
+});
+
+test('concurrent requests are each answered for their own token', async () => {
+  const users = await Promise.all(Array.from({ length: 10 }, () => server.signIn()));
+  const sessions = users.flatMap(({ session }) => [session, { access_token: 'unknown' }]);
+  const responses = await Promise.all(sessions.map(getProfile));
+  expect(responses.map(({ body }) => body.id ?? body.error.code)).toEqual(
+    users.flatMap(({ id }) => [id, 'unauthorized']),
+  );
+});
+
+test('the sweep deletes a session whose last token has expired', async () => {
+  const user = await server.signIn();
+  await advanceTime(user, '181 days');
+  await deleteExpiredSessions(server.pool);
+  const { rows } = await server.pool.query('SELECT FROM sessions WHERE user_id = $1', [user.id]);
+  expect(rows).toEqual([]);
+});
+
+test('the sweep keeps a session whose expired token has a successor', async () => {
+  const user = await server.signIn();
+  const { body: pair } = await refresh(user.session).expect(200);
+  await advanceTime(user, '1 hour');
+  await deleteExpiredSessions(server.pool);
+  expect((await refresh(pair)).status).toBe(200);
 });

@@ -1,6 +1,13 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { createFolder, createUrl, getBody, getSaveCount, saveItem } from '../support/actions.js';
+import {
+  applyReceipt,
+  createFolder,
+  createUrl,
+  getBody,
+  getSaveCount,
+  saveItem,
+} from '../support/actions.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -16,6 +23,18 @@ test('a new link is queued and counted', async () => {
     canonical_url: 'https://www.blog.example/soup',
   });
   expect(await getSaveCount(user)).toBe(1);
+});
+
+test('a save returns the item as a later request does', async () => {
+  const user = await server.signIn();
+  const item = await saveItem(user, { caption: 'Lemon pasta' });
+  expect(await getBody(user, `/items/${item.id}`)).toEqual(item);
+});
+
+test('a save into a folder lists that folder', async () => {
+  const user = await server.signIn();
+  const { id, name } = await createFolder(user);
+  expect((await saveItem(user, { folder_id: id })).folders).toEqual([{ id, name }]);
 });
 
 test.each(['TODO: buy milk', 'javascript:alert(1)', 'file:///a', 'ftp://blog.example/a', ''])(
@@ -60,6 +79,18 @@ test('20 concurrent saves of one URL create one item and count once', async () =
   expect(await getSaveCount(user)).toBe(1);
 });
 
+test("a pro user's concurrent saves of one URL create one job", async () => {
+  const user = await server.signIn();
+  await applyReceipt(user);
+  const url = createUrl();
+  await Promise.all(Array.from({ length: 20 }, () => user.post('/items').send({ url })));
+  const { rowCount } = await server.pool.query(
+    `SELECT FROM pgboss.job JOIN items ON items.id::text = data ->> 'itemId' WHERE owner_id = $1`,
+    [user.id],
+  );
+  expect(rowCount).toBe(1);
+});
+
 test('a duplicate shared with a folder is added to that folder', async () => {
   const user = await server.signIn();
   const { url } = await saveItem(user);
@@ -74,6 +105,13 @@ test('a save into a missing folder creates and counts nothing', async () => {
   expect(body.error.code).toBe('folder_not_found');
   expect((await getBody(user, '/items')).items).toEqual([]);
   expect(await getSaveCount(user)).toBe(0);
+});
+
+test("a pro user's save into a missing folder creates nothing", async () => {
+  const user = await server.signIn();
+  await applyReceipt(user);
+  await user.post('/items').send({ url: createUrl(), folder_id: randomUUID() }).expect(404);
+  expect((await getBody(user, '/items')).items).toEqual([]);
 });
 
 test('a URL of the maximum length is saved', async () => {

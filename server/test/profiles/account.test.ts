@@ -52,6 +52,19 @@ test('the export holds whole items, folders and questions', async () => {
   });
 });
 
+test('the export of a large library lists every item once', async () => {
+  const user = await server.signIn();
+  const { rows } = await server.pool.query(
+    `INSERT INTO items (owner_id, url, fetch_url, canonical_url, source, kind, title, status)
+     SELECT $1, url, url, url, 'web', 'page', 'Soup', 'ready'
+     FROM generate_series(1, 250) AS number, concat('https://blog.example/', number) AS url
+     RETURNING id`,
+    [user.id],
+  );
+  const { items } = await getBody(user, '/me/export');
+  expect(items.map(({ id }) => id).sort()).toEqual(rows.map(({ id }) => id).sort());
+});
+
 test("the export omits other members' items", async () => {
   const { folder } = await createActiveUser();
   const member = await server.signIn();

@@ -74,6 +74,27 @@ test("one user's backlog does not hold up another user's video", async () => {
   expect(requestOrder.indexOf(otherUser.id)).toBeLessThanOrEqual(2);
 });
 
+test("only one of a user's concurrently saved posts has the highest priority", async () => {
+  const user = await server.signIn();
+  await applyReceipt(user);
+  const urls = Array.from({ length: 30 }, (_, index) => `https://x.com/cook/status/${100 + index}`);
+  await Promise.all(urls.map((url) => saveItem(user, { url })));
+  await server.pool.query('UPDATE items SET created_at = now() WHERE owner_id = $1', [user.id]);
+
+  await startWorker({ MEDIA_CONCURRENCY: '0' });
+  const priorities = await waitUntil(async () => {
+    const { rows } = await server.pool.query(
+      `SELECT priority
+       FROM pgboss.job
+       JOIN items ON items.id::text = data ->> 'itemId'
+       WHERE name = 'media'`,
+    );
+    expect(rows).toHaveLength(urls.length);
+    return rows.map(({ priority }) => priority);
+  });
+  expect(priorities.filter((priority) => priority === 0)).toHaveLength(1);
+});
+
 test('an article is processed while the media queue is busy', async () => {
   await startWorker();
   const user = await server.signIn();

@@ -36,12 +36,12 @@ export const ATTEMPT_ITEM_COLUMNS = `
 
 /** Sets the item of the next due job to `processing`. Obsolete jobs are discarded on the way. */
 export function claimAttempt(
-  { pool, jobQueue }: WorkerServices,
+  { pool, jobConsumer }: WorkerServices,
   queueName: QueueName,
 ): Promise<Attempt | undefined> {
   return withTransaction(pool, async (db) => {
     for (;;) {
-      const job = await jobQueue.takeJob(db, queueName);
+      const job = await jobConsumer.takeJob(db, queueName);
       if (!job) return undefined;
       const item = await queryOptionalRow<AttemptItem>(
         db,

@@ -2,7 +2,7 @@ import type { WorkerConfig } from '../../config.js';
 import type { Database } from '../../db/pool.js';
 import { queryRows, withTransaction } from '../../db/query.js';
 import { refundUsage } from '../../usage/usage.js';
-import { selectQueue } from '../jobQueue.js';
+import { requeueItem, selectQueue } from '../jobQueue.js';
 import { ProcessingError } from '../processingError.js';
 import type { WorkerServices } from '../workerServices.js';
 import { ATTEMPT_ITEM_COLUMNS, type AttemptItem } from './attempt.js';
@@ -19,7 +19,6 @@ export function getRetryDelaySeconds(
 
 /** Queues a retry after `retryDelaySeconds`, or ends the run. The caller holds the item's lock. */
 export async function failAttempt(
-  { jobQueue }: WorkerServices,
   db: Database,
   item: AttemptItem,
   error: ProcessingError,
@@ -30,7 +29,7 @@ export async function failAttempt(
       item.id,
       error.code,
     ]);
-    await jobQueue.enqueueItem(db, item.id, selectQueue(item.kind), retryDelaySeconds);
+    await requeueItem(db, item.id, selectQueue(item.kind), retryDelaySeconds);
   } else if (item.has_content) {
     await db.query(`UPDATE items SET status = 'ready' WHERE id = $1`, [item.id]);
   } else {
@@ -46,8 +45,7 @@ export async function failAttempt(
  * Requeues the items whose worker died, without a delay. Each death counts as a failed attempt, so
  * that an input which kills every worker ends as failed.
  */
-export function recoverAbandonedAttempts(services: WorkerServices): Promise<void> {
-  const { pool, config, logger } = services;
+export function recoverAbandonedAttempts({ pool, config, logger }: WorkerServices): Promise<void> {
   return withTransaction(pool, async (db) => {
     const items = await queryRows<AttemptItem>(
       db,
@@ -61,7 +59,7 @@ export function recoverAbandonedAttempts(services: WorkerServices): Promise<void
       const error = new ProcessingError('internal_error', 'The heartbeat timed out');
       logger.warn({ itemId: item.id }, error.message);
       const canRetry = getRetryDelaySeconds(config, item, error) !== undefined;
-      await failAttempt(services, db, item, error, canRetry ? 0 : undefined);
+      await failAttempt(db, item, error, canRetry ? 0 : undefined);
     }
   });
 }

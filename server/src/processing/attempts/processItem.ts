@@ -1,5 +1,6 @@
 import { sanitizeText } from '../../text/sanitizeText.js';
 import type { AttemptContext, LinkContent } from '../content.js';
+import { requeueItem } from '../jobQueue.js';
 import type { WorkerServices } from '../workerServices.js';
 import { writeIfCurrent, type Attempt, type AttemptItem } from './attempt.js';
 import { readLink, readMedia } from './readContent.js';
@@ -40,6 +41,6 @@ async function moveToMediaQueue(
        WHERE id = $1 AND processed_at IS NULL`,
       [item.id, kind, title && sanitizeText(title)],
     );
-    await services.jobQueue.enqueueItem(db, item.id, 'media');
+    await requeueItem(db, item.id, 'media');
   });
 }

@@ -9,7 +9,6 @@ const VIDEO_PATH_PATTERN = /\.(mp4|m4v|mov|webm|mkv)$/i;
 
 export interface ItemContent extends Omit<ItemText, 'url'> {
   coverPath?: string;
-
   videoPath?: string;
 }
 

@@ -1,4 +1,5 @@
 import { TaskTimeoutError } from '../../tasks/taskPool.js';
+import { requeueItem } from '../jobQueue.js';
 import { ProcessingError } from '../processingError.js';
 import type { WorkerServices } from '../workerServices.js';
 import { renewHeartbeat, writeIfCurrent, type Attempt } from './attempt.js';
@@ -32,8 +33,8 @@ export async function runAttempt(
     await writeIfCurrent(services, item, (db) =>
       // An attempt that a shutdown interrupted does not count as a failure.
       stopSignal.aborted
-        ? services.jobQueue.enqueueItem(db, item.id, queueName)
-        : failAttempt(services, db, item, error, retryDelaySeconds),
+        ? requeueItem(db, item.id, queueName)
+        : failAttempt(db, item, error, retryDelaySeconds),
     ).catch((writeError: unknown) => {
       logger.error({ err: writeError }, 'Failure was not recorded; a sweep will requeue the item');
     });

@@ -19,20 +19,21 @@ import type { Item, ItemPage } from './itemSchemas.js';
 
 const ITEM_BATCH_SIZE = 100;
 
-/** Selects whole items as the user $1 sees them. */
-const SELECT_VISIBLE_ITEMS = `
-  SELECT ${ITEM_DETAIL_COLUMNS},
-    ARRAY(
-      SELECT json_build_object('id', folders.id, 'name', folders.name)
-      FROM folder_items
-      JOIN folder_members USING (folder_id)
-      JOIN folders ON folders.id = folder_items.folder_id
-      WHERE folder_items.item_id = items.id AND folder_members.user_id = $1
-      ORDER BY folder_items.added_at
-    ) AS folders
-  FROM visible_items($1) AS items`;
+/** The columns of an Item as the user $1 sees it. */
+const ITEM_COLUMNS = `${ITEM_DETAIL_COLUMNS},
+  ARRAY(
+    SELECT json_build_object('id', folders.id, 'name', folders.name)
+    FROM folder_items
+    JOIN folder_members USING (folder_id)
+    JOIN folders ON folders.id = folder_items.folder_id
+    WHERE folder_items.item_id = items.id AND folder_members.user_id = $1
+    ORDER BY folder_items.added_at
+  ) AS folders`;
 
-const SELECT_VISIBLE_ITEM = prepare(`${SELECT_VISIBLE_ITEMS} WHERE items.id = $2`);
+const SELECT_VISIBLE_ITEM = prepare(`
+  SELECT ${ITEM_COLUMNS}
+  FROM visible_items($1) AS items
+  WHERE items.id = $2`);
 
 const SELECT_OWN_ITEM_PAGE = prepare(`
   SELECT ${ITEM_SUMMARY_COLUMNS}
@@ -72,9 +73,10 @@ export async function* iterateOwnItems(
   for (;;) {
     const rows = await queryRows<ThumbnailRow<Item>>(
       db,
-      `${SELECT_VISIBLE_ITEMS}
-       WHERE items.owner_id = $1 AND (items.created_at, items.id) < ($2, $3)
-       ORDER BY items.created_at DESC, items.id DESC
+      `SELECT ${ITEM_COLUMNS}
+       FROM items
+       WHERE owner_id = $1 AND (created_at, id) < ($2, $3)
+       ORDER BY created_at DESC, id DESC
        LIMIT $4`,
       [userId, position.timestamp, position.id, ITEM_BATCH_SIZE],
     );

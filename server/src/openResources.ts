@@ -8,6 +8,8 @@ import type { FetchPolicy } from './processing/download/fetchPolicy.js';
 import { createHttpClient, type HttpClient } from './processing/download/httpClient.js';
 import { createTextEmbedder, type TextEmbedder } from './search/textEmbedder.js';
 
+const QUERY_TIMEOUT_MS = 30_000;
+
 /** What both the API and a worker use. */
 export interface Resources {
   pool: pg.Pool;
@@ -22,7 +24,7 @@ export async function openResources(
   fetchPolicy: FetchPolicy,
   logger: Logger,
 ): Promise<Resources & { close(): Promise<void> }> {
-  const pool = createPool(config.DATABASE_URL, logger);
+  const pool = createPool(config.DATABASE_URL, logger, QUERY_TIMEOUT_MS);
   await assertDatabaseMigrated(pool);
   const httpClient = createHttpClient(fetchPolicy);
   const embedder = createTextEmbedder();

@@ -14,7 +14,7 @@ const SOCKET_ERROR_CODES = new Set([
 ]);
 /** pg raises these connection errors without a code. */
 const CONNECTION_MESSAGE_PATTERN =
-  /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
+  /^Connection terminated|^timeout exceeded when trying to connect|^Query read timeout|is not queryable$/;
 
 export function isForeignKeyViolation(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION;

@@ -3,11 +3,14 @@ import type { Logger } from '../logger.js';
 
 const CONNECTION_TIMEOUT_MS = 15_000;
 
-/**
- * The type parsers need UTC and the ISO style, whatever the database's defaults are. Compiling a
- * plan takes longer than any of this server's queries.
- */
-const SESSION_SETTINGS = `SET TimeZone = 'UTC'; SET DateStyle = 'ISO'; SET jit = off`;
+const SESSION_SETTINGS = `
+  -- The type parsers need these two, whatever the database's defaults are.
+  SET TimeZone = 'UTC';
+  SET DateStyle = 'ISO';
+  -- Compiling a plan takes longer than any of this server's queries.
+  SET jit = off;
+  -- Releases the row locks of a process whose machine lost its network.
+  SET idle_in_transaction_session_timeout = '30s'`;
 
 /** A pool, or a client inside a transaction. */
 export type Database = Pick<pg.Pool, 'query'>;
@@ -23,12 +26,14 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, toIsoTimestamp);
 types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+/** Without `queryTimeoutMs`, a query waits for as long as the database stays silent. */
+export function createPool(databaseUrl: string, logger: Logger, queryTimeoutMs?: number): pg.Pool {
   // A lost connection emits `error` on its client and, when idle, on the pool. Either would end
   // the process without a listener. The pool replaces the connection.
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
     keepAlive: true,
     types,
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits this hook; its type omits that.

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import type pg from 'pg';
+import { isDatabaseUnavailable } from './databaseErrors.js';
 import type { Database } from './pool.js';
 
 type Statement = string | pg.QueryConfig;
@@ -47,15 +48,21 @@ export async function withTransaction<Result>(
   run: (db: Database) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
+  let isReusable = false;
   try {
     await client.query('BEGIN');
     const result = await run(client);
     await client.query('COMMIT');
+    isReusable = true;
     return result;
   } catch (error) {
-    await client.query('ROLLBACK');
+    // A connection that may not answer is closed instead, which also rolls back.
+    if (!isDatabaseUnavailable(error)) {
+      await client.query('ROLLBACK');
+      isReusable = true;
+    }
     throw error;
   } finally {
-    client.release();
+    client.release(!isReusable);
   }
 }

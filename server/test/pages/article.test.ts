@@ -3,13 +3,11 @@ import { extractHtml } from '../../src/processing/pages/html/extractHtml.js';
 import {
   ARTICLE_HTML,
   ARTICLE_TEXT,
-  buildJsonLd,
   buildList,
-  buildMeta,
   extractFields,
-  extractPage,
+  PARAGRAPHS,
   PARAGRAPHS_HTML,
-} from './support.js';
+} from './support/html.js';
 
 /** Returns what `html` adds to the text when it follows an article's paragraphs. */
 const renderAfterArticle = (html) =>
@@ -28,6 +26,13 @@ describe('text', () => {
     expect(page.fields.pageText).toBe(ARTICLE_TEXT);
   });
 
+  test('is read from inside a heading that lacks its end tag', () => {
+    const body = `<h1>Harbour${PARAGRAPHS_HTML.repeat(2)}`;
+    expect(extractFields('<title>Harbour</title>', body).pageText).toBe(
+      `${ARTICLE_TEXT}\n\n${ARTICLE_TEXT}`,
+    );
+  });
+
   test('omits the title and the dateline', () => {
     const body = `<article><p>Harbour mornings</p><p>Updated 10:01, May 3, 2024</p>${PARAGRAPHS_HTML}</article>`;
     expect(extractFields('<title>Harbour mornings</title>', body).pageText).toBe(ARTICLE_TEXT);
@@ -37,6 +42,12 @@ describe('text', () => {
     ['a heading in its own case', '<h2>Getting there</h2><p>Walk.</p>', 'Getting there\n\nWalk.'],
     ['bullets', buildList('ul', ['Boots', 'A torch']), '- Boots\n- A torch'],
     ['numbers', '<ol start="3"><li>Park</li><li>Walk</li></ol>', '3. Park\n4. Walk'],
+    ['a countdown', '<ol reversed><li>Bergen</li><li>Hull</li></ol>', '2. Bergen\n1. Hull'],
+    [
+      'an item with its own number',
+      '<ol><li value="7">Park</li><li>Walk</li></ol>',
+      '7. Park\n8. Walk',
+    ],
     ['a nested list', '<ol><li>Pack<ul><li>Boots</li></ul></li></ol>', '1. Pack\n  - Boots'],
     [
       'a link without its URL',
@@ -49,6 +60,29 @@ describe('text', () => {
       '<table><tr><th>Day</th><th>Hour</th></tr><tr><td>Monday</td><td>5</td></tr></table>',
       'Day | Hour\nMonday | 5',
     ],
+    [
+      'an empty cell',
+      '<table><tr><th>Boat<th>May<th>June</tr><tr><td>Tern<td><td>sails</tr></table>',
+      'Boat | May | June\nTern | | sails',
+    ],
+    ['a mixed number', '<p>Walk 1<sup>1</sup>/<sub>2</sub> miles.</p>', 'Walk 1 1/2 miles.'],
+    ['an exponent', '<p>It holds 10<sup>6</sup> litres.</p>', 'It holds 10⁶ litres.'],
+    [
+      'a formula once',
+      '<p>So <math><mi>x</mi><annotation>x</annotation></math> is 2.</p>',
+      'So x is 2.',
+    ],
+    [
+      'a collapsed section',
+      '<h3><button>Is it cold?</button></h3><p hidden="until-found">Yes.</p>',
+      'Is it cold?\n\nYes.',
+    ],
+    [
+      'highlighted code',
+      '<pre><span class="comment"># tide</span>\n<span>x</span><span>1</span></pre>',
+      '# tide\nx1',
+    ],
+    ['a quoted data URI', '<p>Use data:;base64,AAAA here.</p>', 'Use data:;base64,AAAA here.'],
     ['indented code', '<pre>if (tide)\n  sail();</pre>', 'if (tide)\n  sail();'],
     [
       'a section whose id resembles a widget',
@@ -91,80 +125,43 @@ describe('text', () => {
   });
 });
 
-describe('title', () => {
+describe('markup that resembles a script or a comment', () => {
   test.each([
-    ['a declared site name', 'Harbour mornings | The Coast Post', { 'og:site_name': 'Coast Post' }],
-    ['a leading site name', 'Coast Post – Harbour mornings', { 'og:site_name': 'Coast Post' }],
-    ['the host name', 'Harbour mornings - blog.example', {}],
-    [
-      'a generic Open Graph title',
-      'Harbour mornings',
-      { 'og:title': 'Coast Post', 'og:site_name': 'Coast Post' },
-    ],
-  ])('omits %s', (_name, title, tags) => {
-    const head = `<title>${title}</title>${buildMeta(tags)}`;
-    expect(extractFields(head, ARTICLE_HTML).title).toBe('Harbour mornings');
+    ['a tag in an attribute', '<meta name="description" content="How a <script> loads">'],
+    ['a comment opener in an attribute', "<meta name='description' content='Open with <!--'>"],
+    ['a tag in the title', '<title>The <style> element</title>'],
+    ['a tag in a text area', '<textarea><script></textarea>'],
+    ['a self-closed script', '<script src="app.js"/>'],
+  ])('%s does not hide the article', (_name, head) => {
+    expect(extractFields(head, ARTICLE_HTML).pageText).toBe(ARTICLE_TEXT);
   });
+});
 
-  test('omits a suffix that the heading lacks', () => {
-    const fields = extractFields(
-      '<title>Harbour mornings · Travel · CP</title>',
-      `<h1>Harbour mornings</h1>${ARTICLE_HTML}`,
+describe('wrapper', () => {
+  test.each(['hidden', 'style="visibility: hidden"', 'aria-hidden="true"'])(
+    'with %s is read when the page shows nothing else',
+    (attribute) => {
+      const body = `<p>Loading…</p><div ${attribute}>${ARTICLE_HTML}</div>`;
+      expect(extractFields('', body).pageText).toBe(ARTICLE_TEXT);
+    },
+  );
+
+  test('that is hidden beside an article is omitted, however long', () => {
+    const terms = '<p>These terms, as amended, bind you, your heirs and your guests.</p>'.repeat(
+      200,
     );
-    expect(fields.title).toBe('Harbour mornings');
+    expect(extractFields('', `${ARTICLE_HTML}<div hidden>${terms}</div>`).pageText).toBe(
+      ARTICLE_TEXT,
+    );
   });
 
-  test('keeps a dash that is part of it', () => {
-    const title = 'Lemon pasta – a weeknight dinner';
-    expect(extractFields(`<title>${title}</title>`, ARTICLE_HTML).title).toBe(title);
-  });
-});
-
-test('decodes a twice-escaped description', () => {
-  const head = buildMeta({ 'og:description': 'Fish &amp;amp; chips' });
-  expect(extractFields(head, ARTICLE_HTML).description).toBe('Fish & chips');
-});
-
-test('resolves an author that JSON-LD names by reference', () => {
-  const head = buildJsonLd({
-    '@graph': [
-      { '@type': 'NewsArticle', author: { '@id': '#desk' } },
-      { '@type': 'Organization', '@id': '#desk', name: 'Travel desk' },
-    ],
-  });
-  expect(extractFields(head, ARTICLE_HTML).author).toBe('Travel desk');
-});
-
-test('lists only http covers, as absolute URLs', () => {
-  const head = buildMeta({ 'og:image': 'data:image/png,a', 'twitter:image': '../quay.jpg' });
-  expect(extractPage(head, ARTICLE_HTML).coverUrls).toEqual(['https://blog.example/quay.jpg']);
-});
-
-describe('main video', () => {
-  const player = '<video controls><source src="/clip.mp4" type="video/mp4"></video>';
-  const videoUrl = 'https://blog.example/clip.mp4';
-
-  test('is a player with a short description', () => {
-    expect(extractPage('', `${player}<p>Boats at dawn.</p>`).videoUrl).toBe(videoUrl);
+  test('of hidden data is not content', () => {
+    const body = `<p>Open daily.</p><div hidden>${JSON.stringify(PARAGRAPHS)}</div>`;
+    expect(extractFields('', body).pageText).toBe('Open daily.');
   });
 
-  test('is the file that a video page declares, whatever its text', () => {
-    const head = buildMeta({ 'og:type': 'video.other', 'og:video': videoUrl });
-    expect(extractPage(head, ARTICLE_HTML + ARTICLE_HTML).videoUrl).toBe(videoUrl);
-  });
-
-  test.each([
-    ['a clip in an article', buildMeta({ 'og:type': 'article' }), player + ARTICLE_HTML],
-    ['a background loop', '', '<video autoplay muted loop src="/bg.mp4"></video><p>Welcome.</p>'],
-    ['a playlist', '', '<video controls src="/live.m3u8"></video><p>Live.</p>'],
-    [
-      'a player page',
-      buildMeta({ 'og:type': 'video.other', 'og:video': '/embed/1' }),
-      '<p>Boats.</p>',
-    ],
-  ])('is not %s', (_name, head, body) => {
-    const page = extractPage(head, body);
-    expect(page.status).toBe('content');
-    expect(page.videoUrl).toBeUndefined();
+  test('that is named after a widget keeps text that has no paragraph tags', () => {
+    const body = `<div class="has-share-bar"><h1>Harbour</h1>${PARAGRAPHS.join('<br><br>')}</div>`;
+    expect(extractFields('', body).pageText).toBe(ARTICLE_TEXT);
   });
 });

@@ -7,7 +7,7 @@ import {
   extractFields,
   extractPage,
   PARAGRAPHS_HTML,
-} from './support.js';
+} from './support/html.js';
 
 const buildTitle = (title) => `<title>${title}</title>`;
 const OPEN_GRAPH = buildMeta({ 'og:title': 'Harbour mornings', 'og:description': 'Boats.' });

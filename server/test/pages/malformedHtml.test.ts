@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { extractHtml } from '../../src/processing/pages/html/extractHtml.js';
-import { buildJsonLd, extractPage, PARAGRAPHS } from './support.js';
+import { buildJsonLd, extractPage, PARAGRAPHS } from './support/html.js';
 
 const OPTIONS = { seed: 20_240_503, numRuns: 300 };
 const STATUSES = ['content', 'interstitial', 'empty'];

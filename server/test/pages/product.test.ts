@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
-import { parseAmount } from '../../src/processing/pages/html/product/price.js';
-import { ARTICLE_HTML, ARTICLE_TEXT, buildJsonLd, buildMeta, extractFields } from './support.js';
+import { parseAmount } from '../../src/processing/pages/html/product/amounts.js';
+import {
+  ARTICLE_HTML,
+  ARTICLE_TEXT,
+  buildJsonLd,
+  buildMeta,
+  extractFields,
+} from './support/html.js';
 
 const TITLE = '<title>Enamel Kettle | Buy online</title>';
 const HEADING = '<h1>Enamel Kettle</h1>';
@@ -35,6 +41,33 @@ test.each([
     '¥1,299',
   ],
   [
+    'a number with three decimals',
+    buildProduct({ offers: { price: 19.999, priceCurrency: 'EUR' } }),
+    '€20',
+  ],
+  [
+    'a currency with three decimals',
+    buildProduct({ offers: { price: '1.255', priceCurrency: 'KWD' } }),
+    'KWD 1.255',
+  ],
+  [
+    'a specification without its own currency',
+    buildProduct({ offers: { priceCurrency: 'EUR', priceSpecification: { price: 20 } } }),
+    '€20',
+  ],
+  [
+    'the specification that is not crossed out',
+    buildProduct({
+      offers: {
+        priceSpecification: [
+          { price: 30, priceType: 'https://schema.org/StrikethroughPrice' },
+          { price: 20 },
+        ],
+      },
+    }),
+    '20',
+  ],
+  [
     'a variant',
     buildProduct({ hasVariant: [{ offers: { price: '12.00', priceCurrency: 'GBP' } }] }),
     '£12',
@@ -52,9 +85,32 @@ test.each([
   ['a crossed-out price', '<p class="price"><del>$60.00</del> $45.00</p>', '$45.00'],
   ['a previous price', '<b class="old-price">60,00 €</b><b class="price">45,00 €</b>', '45,00 €'],
   ['superscript cents', '<p class="price">$45<sup>99</sup></p>', '$45.99'],
+  ['a line-through class', '<p class="price"><b class="line-through">$60</b> $45</p>', '$45'],
+  [
+    'a line-through style',
+    '<p class="price"><b style="text-decoration: line-through">$60</b> $45</p>',
+    '$45',
+  ],
+  ['superscript cents after a comma', '<p class="price">45,<sup>99</sup> €</p>', '45,99 €'],
+  ['cents in an element of their own', '<p class="price">$45<b class="cents">99</b></p>', '$45.99'],
+  ['a dash for no cents', '<p class="price">49,- €</p>', '49,- €'],
+  ['an apostrophe between thousands', `<p class="price">CHF 1'299.00</p>`, "CHF 1'299.00"],
   ['a buy button', '<p>1 299 kr</p><button class="add-to-cart">Köp</button>', '1 299 kr'],
 ])('reads a visible price beside %s', (_name, body, price) => {
   expect(extractLines('', body)[1]).toBe(`Price: ${price}`);
+});
+
+test('reads the price of offers that refer to each other', () => {
+  const referTo = (id) => Array(1000).fill({ '@id': id });
+  const head = buildProduct({
+    '@id': 'kettle',
+    hasVariant: referTo('kettle'),
+    offers: [
+      { '@type': 'Offer', '@id': 'offer', price: 49, offers: referTo('offer') },
+      ...referTo('offer'),
+    ],
+  });
+  expect(extractLines(head)[1]).toBe('Price: 49');
 });
 
 test('ignores the price of a related product', () => {

@@ -7,7 +7,7 @@ import {
   extractFields,
   extractPage,
   PARAGRAPHS_HTML,
-} from './support.js';
+} from './support/html.js';
 
 const INGREDIENTS = ['200 g spaghetti', '2 tbsp butter', '½ cup cream', 'Salt'];
 const STEPS = [
@@ -64,10 +64,28 @@ describe('structured recipe', () => {
       STEPS.map((text) => ({ '@type': 'HowToStep', name: text.slice(0, 8), text })),
     ],
     ['one string of lines', STEPS.join('\n')],
+    ['one line of numbered steps', STEPS.map((text, index) => `${index + 1}. ${text}`).join(' ')],
+    ['ListItem entities', STEPS.map((text) => ({ '@type': 'ListItem', item: { text } }))],
     ['an HTML list', stepList],
     ['steps with their own numbers', STEPS.map((text, index) => `Step ${index + 1}: ${text}`)],
   ])('reads instructions given as %s', (_name, recipeInstructions) => {
     expect(extractFields(buildRecipe({ recipeInstructions }), '').pageText).toBe(RECIPE_TEXT);
+  });
+
+  test.each([
+    ['an ItemList', { '@type': 'ItemList', itemListElement: INGREDIENTS }],
+    [
+      'PropertyValue entities',
+      [{ value: 200, unitText: 'g', name: 'spaghetti' }, ...INGREDIENTS.slice(1)],
+    ],
+  ])('reads ingredients given as %s', (_name, recipeIngredient) => {
+    expect(extractFields(buildRecipe({ recipeIngredient }), '').pageText).toBe(RECIPE_TEXT);
+  });
+
+  test('is the one that the title names', () => {
+    const sideDish = buildRecipe({ name: 'Green salad', recipeIngredient: ['1 lettuce'] });
+    const head = `<title>Creamy pasta</title>${sideDish}${buildRecipe({ name: 'Creamy pasta' })}`;
+    expect(extractFields(head, '').pageText).toBe(RECIPE_TEXT);
   });
 
   test('numbers steps across sections', () => {
@@ -87,6 +105,15 @@ describe('structured recipe', () => {
 
   test('survives a raw line feed and a trailing comma in JSON-LD', () => {
     const head = buildRecipe({ name: 'Pasta' }).replace('"Pasta"', '"Lemon\npasta",');
+    expect(extractFields(head, '').pageText).toBe(RECIPE_TEXT);
+  });
+
+  test.each([
+    ['a final semicolon', buildRecipe().replace('}<', '};<')],
+    ['a comment wrapper', buildRecipe().replace('>{', '><!-- {').replace('}<', '} --><')],
+    ['a CDATA wrapper', buildRecipe().replace('>{', '>//<![CDATA[\n{').replace('}<', '}\n//]]><')],
+    ['an escaped type', buildRecipe().replace('ld+json', 'ld&#x2B;json')],
+  ])('is read from JSON-LD with %s', (_name, head) => {
     expect(extractFields(head, '').pageText).toBe(RECIPE_TEXT);
   });
 

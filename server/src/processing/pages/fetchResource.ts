@@ -29,15 +29,17 @@ async function detectFormat(mediaType: string, head: Buffer): Promise<Resource['
   if (isBinary && signatureType.startsWith('image/')) return 'image';
   if (isBinary && signatureType) return null;
 
-  const startsWithHtml = /^\W*<(!doctype html|html|head|body)\b/i.test(headText);
-  if (startsWithHtml) return 'html';
+  const startsWithTag = /^(\xef\xbb\xbf)?\s*</.test(headText);
+  if (/^\W*<(!doctype html|html|head|body)\b/i.test(headText)) return 'html';
+  if (startsWithTag && HTML_MEDIA_TYPES.has(mediaType)) return 'html';
   if (mediaType === 'application/pdf') return 'pdf';
   if (mediaType.startsWith('video/')) return 'video';
   if (isBinary) return null;
   if (HTML_MEDIA_TYPES.has(mediaType)) return 'html';
   if (TEXT_MEDIA_TYPE_PATTERN.test(mediaType)) return 'text';
-  if (!GENERIC_MEDIA_TYPE_PATTERN.test(mediaType) || head.includes(0)) return null;
-  return /^\s*</.test(headText) ? 'html' : 'text';
+  if (!GENERIC_MEDIA_TYPE_PATTERN.test(mediaType)) return null;
+  if (head.includes(0) && !hasUtf16Mark) return null;
+  return startsWithTag ? 'html' : 'text';
 }
 
 /** Downloads a document or an image. Of a video, only the first bytes are read. */

@@ -19,12 +19,12 @@ import { readStructuredRecipe } from './recipe/structuredRecipe.js';
 const MAX_REDIRECT_PAGE_LENGTH = 300;
 /** A longer text about cookies is an article or a policy that the user meant to save. */
 const MAX_CONSENT_NOTICE_LENGTH = 1_500;
+/** A delay below 10 s, then a URL that may be quoted. */
+const REFRESH_PATTERN = /^\d(?:\.\d*)?\s*[;,]\s*(?:url\s*=\s*)?['"]?(.*[^'"])/i;
 
 function readRefreshUrl(page: SourcePage): string | undefined {
-  const match = /^\d\s*[;,]\s*(?:url\s*=\s*)?['"]?([^'"]+)/i.exec(
-    page.getMetaValue('refresh') ?? '',
-  );
-  const url = page.resolveUrl(match?.[1]);
+  const target = REFRESH_PATTERN.exec(page.getMetaValue('refresh') ?? '')?.[1];
+  const url = page.resolveUrl(target);
   return url === page.url ? undefined : url;
 }
 
@@ -45,7 +45,7 @@ export function extractHtml(input: DocumentInput): ParsedPage {
   const title = readTitle(page);
   const coverUrls = listCoverUrls(page);
   const videoUrl = findVideoUrl(page);
-  const structuredRecipe = readStructuredRecipe(page);
+  const structuredRecipe = readStructuredRecipe(page, title);
   const product = structuredRecipe ? undefined : readProduct(page, title);
 
   // From here on, the document no longer holds the whole page.

@@ -11,30 +11,30 @@ const MAX_CONSENT_PAGE_LENGTH = 6_000;
 const MAX_PROMPT_LENGTH = 500;
 
 /** Matches a title only when the phrase is a whole segment of it. */
-const matchTitleSegment = (phrases: string) =>
+const buildTitlePattern = (phrases: string) =>
   new RegExp(`(^|[|•·–—-] )(${phrases})[.…!?]*($| [|•·–—/-])`, 'i');
 
-const CHALLENGE_TITLE_PATTERN = matchTitleSegment(
+const CHALLENGE_TITLE_PATTERN = buildTitlePattern(
   'just a moment|one moment,? please|please wait|attention required|access denied|access to this page has been denied|pardon our interruption|(robot|security|bot|browser) (check(point)?|verification)|human verification|are you (a )?(robot|human)|robot or human|checking your browser|client challenge|ddos-guard|request rejected|captcha|403 forbidden|making sure you.re not a bot',
 );
 const CHALLENGE_TEXT_PATTERN =
   /(verify(ing)?|confirm|prove|make sure)( that)? you( a|.)re (a human|human|not a (ro)?bot)|checking (your browser|if the site connection)|enable (javascript and cookies to continue|js and disable any ad)|unusual traffic from your|incapsula incident/i;
-const CHALLENGE_SELECTOR =
-  '#challenge-form, #challenge-running, #challenge-error-text, #cf-wrapper, #px-captcha, iframe[src*="captcha-delivery"], iframe[src*="_Incapsula_"]';
+const CHALLENGE_ID_PATTERN = /^(challenge-(form|running|error-text)|cf-wrapper|px-captcha)$/;
+const CHALLENGE_FRAME_PATTERN = /captcha-delivery|_Incapsula_/;
 
-const LOGIN_TITLE_PATTERN = matchTitleSegment(
+const LOGIN_TITLE_PATTERN = buildTitlePattern(
   '(please )?(log|sign) ?in( (to|or|required)\\b.{0,30})?|anmelden|connexion|se connecter|iniciar sesión|accedi|entrar|inloggen',
 );
 const LOGIN_PATH_PATTERN =
   /\/(wp-)?(log[-_]?in|sign[-_]?in|authwall|authorize|servicelogin|sso)(\.\w+|\/(identifier)?)?$/i;
 
-const CONSENT_TITLE_PATTERN = matchTitleSegment(
+const CONSENT_TITLE_PATTERN = buildTitlePattern(
   'before you continue( to .{1,30})?|(cookie|privacy) (consent|notice|settings|choices|preferences)|we value your privacy|your privacy( choices)?|consent',
 );
 const CONSENT_URL_PATTERN = /^https?:\/\/(consent|guce)\.|\/(cookie-?)?(consent|wall)\/?(\?|$)/i;
 
 /** Evidence that must be read before boilerplate removal changes the document. */
-export interface InterstitialSignals {
+interface InterstitialSignals {
   url: string;
   title: string;
   hasChallengeWidget: boolean;
@@ -42,13 +42,25 @@ export interface InterstitialSignals {
   hasOpenGraphTags: boolean;
 }
 
+function hasChallengeWidget(page: SourcePage): boolean {
+  const containers = ['div', 'form', 'span', 'h2'].flatMap((tagName) => page.listElements(tagName));
+  return (
+    containers.some(({ id }) => CHALLENGE_ID_PATTERN.test(id)) ||
+    page
+      .listElements('iframe')
+      .some((frame) => CHALLENGE_FRAME_PATTERN.test(frame.getAttribute('src') ?? ''))
+  );
+}
+
 export function readInterstitialSignals(page: SourcePage): InterstitialSignals {
-  const passwordField = page.document.querySelector('input[type="password"]');
+  const passwordField = page
+    .listElements('input')
+    .find((input) => input.getAttribute('type')?.toLowerCase() === 'password');
   const previewTags = ['og:title', 'og:description', 'twitter:title', 'twitter:description'];
   return {
     url: page.url,
     title: page.documentTitle,
-    hasChallengeWidget: page.document.querySelector(CHALLENGE_SELECTOR) !== null,
+    hasChallengeWidget: hasChallengeWidget(page),
     hasPasswordField: !!passwordField && !passwordField.closest('header, nav, aside, [hidden]'),
     hasOpenGraphTags: page.getMetaValue(...previewTags) !== undefined,
   };

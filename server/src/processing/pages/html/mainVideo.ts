@@ -8,12 +8,13 @@ const VIDEO_FILE_PATTERN = /\.(mp4|m4v|mov|webm|mkv|ogv)([?#]|$)/i;
 const PLAYLIST_PATTERN = /mpegurl|dash\+xml|\.(m3u8|mpd)\b/i;
 
 function isDecorative(video: Element): boolean {
-  const playsItself = video.hasAttribute('autoplay') || video.hasAttribute('loop');
-  return playsItself && !video.hasAttribute('controls');
+  const playsAutomatically = video.hasAttribute('autoplay') || video.hasAttribute('loop');
+  return playsAutomatically && !video.hasAttribute('controls');
 }
 
 function listPlayerUrls(page: SourcePage): (string | null)[] {
-  return [...page.document.querySelectorAll('video')]
+  return page
+    .listElements('video')
     .filter((video) => !isDecorative(video) && !video.closest('aside, nav, footer'))
     .flatMap((video) => [video, ...video.querySelectorAll('source')])
     .filter((source) => !PLAYLIST_PATTERN.test(source.getAttribute('type') ?? ''))

@@ -2,22 +2,33 @@ import { truncateText } from '../../../text/truncateText.js';
 import type { SourcePage } from './dom/sourcePage.js';
 import { collapseWhitespace, toComparisonKey } from './dom/strings.js';
 import { getText, isEntity, listLines, listValues } from './dom/structuredData.js';
-import { readLines } from './dom/textBlocks.js';
+import { listHeadings, MAX_COMPARED_TITLE_LENGTH } from './headings.js';
 
 const TITLE_SEPARATOR_PATTERN = /(\s[-–—·•»/]\s|\s?[|｜]\s?|\s::\s)/;
-/** Bounds the comparisons of titles with headings, which are quadratic. */
-const MAX_TITLE_SOURCE_LENGTH = 1_000;
 const MIN_SITE_KEY_LENGTH = 3;
+const MAX_SITE_ENTITY_COUNT = 10;
 const MIN_COVER_WIDTH_PX = 200;
 const MAX_COVER_COUNT = 3;
 const MAX_AUTHOR_COUNT = 3;
+const AUTHOR_META_NAMES = [
+  'author',
+  'article:author',
+  'dc.creator',
+  'dc:creator',
+  'dcterm:creator',
+  'dcterms.creator',
+  'parsely-author',
+];
 
 function listSiteKeys(page: SourcePage): string[] {
   const hostname = new URL(page.url).hostname.replace(/^(www|m)\./, '');
   return [
     page.getMetaText('og:site_name'),
     page.getMetaText('application-name'),
-    ...page.findEntities(/^WebSite$/).map((site) => getText(site.name)),
+    ...page
+      .findEntities(/^WebSite$/)
+      .slice(0, MAX_SITE_ENTITY_COUNT)
+      .map((site) => getText(site.name)),
     getText(page.articleEntity?.publisher),
     hostname,
     ...hostname.split('.').slice(0, -1),
@@ -60,8 +71,8 @@ function isCoreOfTitle(heading: string, title: string): boolean {
 
 export function readTitle(page: SourcePage): string | undefined {
   const siteKeys = listSiteKeys(page);
-  const headings = [...page.document.querySelectorAll('h1')]
-    .map((heading) => readLines(heading).join(' '))
+  const headings = listHeadings(page, 'h1')
+    .map(({ text }) => text)
     .filter((heading) => heading && !isSiteName(heading, siteKeys));
   const candidates = [
     page.getMetaText('og:title', 'twitter:title'),
@@ -69,18 +80,17 @@ export function readTitle(page: SourcePage): string | undefined {
     page.documentTitle,
     ...headings,
   ].flatMap((candidate) =>
-    candidate ? [removeSiteName(truncateText(candidate, MAX_TITLE_SOURCE_LENGTH), siteKeys)] : [],
+    candidate ? [removeSiteName(truncateText(candidate, MAX_COMPARED_TITLE_LENGTH), siteKeys)] : [],
   );
   const title = candidates.find((candidate) => !isSiteName(candidate, siteKeys)) ?? candidates[0];
   if (!title) return undefined;
-
   return headings.find((heading) => isCoreOfTitle(heading, title)) ?? title;
 }
 
 export function readAuthor(page: SourcePage, byline: string | undefined): string | undefined {
   const [entity] = page.findEntities(/(Recipe|Article|Posting|VideoObject)$/);
   const names = [...new Set(listLines(entity?.author))].slice(0, MAX_AUTHOR_COUNT);
-  return [names.join(', '), page.getMetaText('author'), page.getMetaText('article:author'), byline]
+  return [names.join(', '), ...AUTHOR_META_NAMES.map((name) => page.getMetaText(name)), byline]
     .map((name) => collapseWhitespace(name ?? '').replace(/^(by|von|par|por|door):? /i, ''))
     .find((name) => name && !/^https?:|\d{4}/.test(name));
 }
@@ -89,21 +99,31 @@ export function readDescription(page: SourcePage): string | undefined {
   return page.getMetaText('og:description', 'twitter:description', 'description');
 }
 
+const getImageUrl = (image: Element) => image.getAttribute('data-src') ?? image.getAttribute('src');
+
+function isContentImage(image: Element): boolean {
+  return (
+    (Number(image.getAttribute('width')) || Infinity) >= MIN_COVER_WIDTH_PX &&
+    !/logo|icon|avatar|\.svg/i.test(getImageUrl(image) ?? '') &&
+    image.closest('article, main, figure') !== null
+  );
+}
+
 export function listCoverUrls(page: SourcePage): string[] {
   const entityImages = page
     .findEntities(/(Recipe|Product|Article|Posting|VideoObject)$/)
     .map((entity) => listValues(entity.image ?? entity.thumbnailUrl)[0])
     .map((image) => (isEntity(image) ? listValues(image.url ?? image.contentUrl)[0] : image));
-  const contentImages = [...page.document.querySelectorAll('article img, main img, figure img')]
-    .filter((image) => (Number(image.getAttribute('width')) || Infinity) >= MIN_COVER_WIDTH_PX)
-    .map((image) => image.getAttribute('data-src') ?? image.getAttribute('src'))
-    .filter((url) => !/logo|icon|avatar|\.svg/i.test(url ?? ''));
+  const contentImage = page.listElements('img').find(isContentImage);
   const urls = [
     page.getMetaValue('og:image', 'og:image:secure_url', 'og:image:url'),
     page.getMetaValue('twitter:image', 'twitter:image:src'),
     entityImages[0],
-    page.document.querySelector('video[poster]')?.getAttribute('poster'),
-    contentImages[0],
+    page
+      .listElements('video')
+      .map((video) => video.getAttribute('poster'))
+      .find(Boolean),
+    contentImage && getImageUrl(contentImage),
   ].flatMap((value) => page.resolveUrl(value) ?? []);
   return [...new Set(urls)].slice(0, MAX_COVER_COUNT);
 }

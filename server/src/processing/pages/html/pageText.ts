@@ -13,7 +13,7 @@ const MAX_REMAINDER_LENGTH = 10_000;
 /** A shorter paragraph on a recipe or product page is the label of a control. */
 const MIN_REMAINDER_PARAGRAPH_LENGTH = 20;
 
-export interface PageParts {
+interface PageParts {
   structuredRecipe?: Recipe;
   product?: Product;
   /** The blocks of the whole page. */
@@ -37,6 +37,7 @@ function appendRemainder(
   blocks: TextBlock[],
   maxLength = MAX_REMAINDER_LENGTH,
 ): string {
+  if (text.length >= MAX_PAGE_TEXT_LENGTH) return text;
   const textKey = toComparisonKey(text);
   const seenKeys = new Set<string>();
   const newFlags = blocks.map((block) => {

@@ -8,6 +8,8 @@ const MIN_ARTICLE_LENGTH = 200;
 const MIN_SUPPLEMENT_LENGTH = 100;
 const MIN_PROSE_BLOCK_LENGTH = 80;
 const MIN_MISSED_PROSE_LENGTH = 600;
+/** Pages keep data for their scripts in hidden elements. */
+const JSON_PATTERN = /^\[?\{\s*"|^\["/;
 
 interface ArticleOptions {
   title: string | undefined;
@@ -45,15 +47,19 @@ export function readArticle(
   pageBlocks: TextBlock[],
   { title = '', isSupplementary }: ArticleOptions,
 ): Article {
+  // Readability compares each heading with the document's title, which has no length limit.
+  document.title = title;
   const charThreshold = isSupplementary ? MIN_SUPPLEMENT_LENGTH : undefined;
   const article = new Readability(document, {
     charThreshold,
     disableJSONLD: true,
+    keepClasses: true,
     serializer: readBlocks,
   }).parse();
   const articleBlocks = article?.content ?? [];
-  const blocks = hasMissedContent(articleBlocks, pageBlocks)
-    ? listBlocksAfterTitle(pageBlocks, title)
+  const textBlocks = pageBlocks.filter(({ text }) => !JSON_PATTERN.test(text));
+  const blocks = hasMissedContent(articleBlocks, textBlocks)
+    ? listBlocksAfterTitle(textBlocks, title)
     : articleBlocks;
   return { blocks: removeClutter(blocks, title), byline: article?.byline ?? undefined };
 }

@@ -16,28 +16,33 @@ function isBanner(element: Element): boolean {
   );
 }
 
-function findBannerOfButton(button: Element): Element | undefined {
-  let ancestor = button.parentElement;
-  for (let depth = 0; ancestor && depth < MAX_BUTTON_DEPTH; depth++) {
-    if (isBanner(ancestor)) return ancestor;
+/** Returns `element` when it is named as a banner, or the nearest ancestors of an accept button. */
+function listCandidates(element: Element): Element[] {
+  if (element.localName !== 'button') {
+    return BANNER_NAME_PATTERN.test(getNameWords(element)) ? [element] : [];
+  }
+  if (!ACCEPT_LABEL_PATTERN.test(element.textContent.trim())) return [];
+  const ancestors: Element[] = [];
+  let ancestor = element.parentElement;
+  while (ancestor && ancestors.length < MAX_BUTTON_DEPTH) {
+    ancestors.push(ancestor);
     ancestor = ancestor.parentElement;
   }
-  return undefined;
-}
-
-function findBanner(element: Element): Element | undefined {
-  if (element.localName === 'button') {
-    const isAcceptButton = ACCEPT_LABEL_PATTERN.test(element.textContent.trim());
-    return isAcceptButton ? findBannerOfButton(element) : undefined;
-  }
-  return BANNER_NAME_PATTERN.test(getNameWords(element)) && isBanner(element) ? element : undefined;
+  return ancestors;
 }
 
 /** Removes the cookie banners that a name or an accept button identifies, and returns their count. */
 export function removeConsentBanners(body: Element): number {
+  // Many buttons can share an ancestor, whose text is read once.
+  const testedElements = new Set<Element>();
   let bannerCount = 0;
   for (const element of body.querySelectorAll('div, section, aside, dialog, form, button')) {
-    const banner = element.isConnected && findBanner(element);
+    if (!element.isConnected) continue;
+    const candidates = listCandidates(element).filter(
+      (candidate) => !testedElements.has(candidate),
+    );
+    for (const candidate of candidates) testedElements.add(candidate);
+    const banner = candidates.find(isBanner);
     if (!banner) continue;
     banner.remove();
     bannerCount++;

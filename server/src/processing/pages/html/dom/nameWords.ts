@@ -1,5 +1,6 @@
 /** Returns the words of an element's class names and id, in lower case. */
 export function getNameWords(element: Element): string {
+  if (!element.hasAttribute('class') && !element.hasAttribute('id')) return '';
   // The id of a heading or a section is usually its title, such as "sharing-a-kitchen".
   const isTitled =
     /^(h\d|section)$/.test(element.localName) ||

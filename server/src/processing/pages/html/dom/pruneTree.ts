@@ -4,10 +4,21 @@ type TreeElement = DefaultTreeAdapterTypes.Element;
 type TreeNode = DefaultTreeAdapterTypes.ChildNode;
 
 const MIN_MENU_LINK_DENSITY = 0.6;
+/** A heading with more text lacks its end tag, and holds the content that follows it. */
+const MAX_HEADING_LENGTH = 1_000;
 
-const OMITTED_TAG_NAMES = new Set(['svg', 'style', 'template', 'select', 'textarea', 'noframes']);
+const OMITTED_TAG_NAMES = new Set([
+  'script',
+  'style',
+  'svg',
+  'template',
+  'select',
+  'textarea',
+  'noframes',
+  'annotation',
+]);
 /** Elements that carry metadata or identify the page, wherever they are. */
-const ESSENTIAL_TAG_NAMES = new Set(['head', 'body', 'meta', 'base', 'script', 'h1', 'video']);
+const ESSENTIAL_TAG_NAMES = new Set(['head', 'body', 'meta', 'base', 'h1', 'video']);
 /** Elements that mean something without text. */
 const VOID_TAG_NAMES = new Set(['img', 'br', 'hr', 'input', 'iframe', 'source', 'td', 'th']);
 /** Elements beside which white space is not rendered. */
@@ -52,7 +63,6 @@ function isMenu(element: TreeElement, { textLength, linkLength }: SubtreeSummary
 function isRemovable(element: TreeElement, summary: SubtreeSummary): boolean {
   if (summary.isEssential) return false;
   if (summary.textLength > 0) return isMenu(element, summary);
-
   return !summary.hasVoidElement;
 }
 
@@ -95,5 +105,8 @@ export function pruneTree(element: TreeElement): SubtreeSummary {
     }
   }
   if (element.tagName === 'a') summary.linkLength = summary.textLength;
+  if (summary.textLength > MAX_HEADING_LENGTH && /^h\d$/.test(element.tagName)) {
+    element.tagName = 'div';
+  }
   return summary;
 }

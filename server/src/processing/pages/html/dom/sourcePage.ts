@@ -1,43 +1,40 @@
 import { splitMarkupLines } from './markup.js';
-import { parseHtml } from './parseHtml.js';
+import { parseHtml, type ParsedHtml } from './parseHtml.js';
 import { collapseWhitespace } from './strings.js';
 import { hasType, readEntities, type Entity } from './structuredData.js';
 
 const ARTICLE_TYPE_PATTERN = /(Article|Posting)$/;
 
-/** A parsed HTML page with indexes of its meta tags and structured data. */
+/** A parsed HTML page with indexes of its elements, meta tags and structured data. */
 export class SourcePage {
   readonly document: Document;
-  /** True when the markup exceeds a parsing limit, so that `document` holds only its start. */
   readonly isTruncated: boolean;
   readonly documentTitle: string;
+  private readonly parsedHtml: ParsedHtml;
   private readonly entities: Entity[];
-  private readonly metaValues = new Map<string, string>();
   private readonly baseUrl: string;
 
   constructor(
     html: string,
     readonly url: string,
   ) {
-    ({ document: this.document, isTruncated: this.isTruncated } = parseHtml(html));
-    this.documentTitle = collapseWhitespace(
-      this.document.querySelector('title')?.textContent ?? '',
-    );
-    this.entities = readEntities(this.document);
-    const baseHref = this.document.querySelector('base[href]')?.getAttribute('href');
-    this.baseUrl = URL.parse(baseHref ?? '', url)?.href ?? url;
-    for (const meta of this.document.querySelectorAll('meta')) {
-      const content = meta.getAttribute('content')?.trim();
-      for (const attribute of ['property', 'name', 'http-equiv']) {
-        const name = meta.getAttribute(attribute)?.toLowerCase();
-        if (name && content && !this.metaValues.has(name)) this.metaValues.set(name, content);
-      }
-    }
+    this.parsedHtml = parseHtml(html);
+    this.document = this.parsedHtml.document;
+    this.isTruncated = this.parsedHtml.isTruncated;
+    this.documentTitle = collapseWhitespace(this.listElements('title')[0]?.textContent ?? '');
+    this.entities = readEntities(this.parsedHtml);
+    const base = this.listElements('base').find((element) => element.hasAttribute('href'));
+    this.baseUrl = URL.parse(base?.getAttribute('href') ?? '', url)?.href ?? url;
+  }
+
+  /** Returns the elements that the page was parsed with. A selector would visit every node. */
+  listElements(tagName: string): Element[] {
+    return this.parsedHtml.elementsByTag.get(tagName) ?? [];
   }
 
   /** Returns the raw value of the first of `names` that the page declares. */
   getMetaValue(...names: string[]): string | undefined {
-    return names.map((name) => this.metaValues.get(name)).find(Boolean);
+    return names.map((name) => this.parsedHtml.metaValues.get(name)).find(Boolean);
   }
 
   /** As `getMetaValue`, without markup and on one line. */

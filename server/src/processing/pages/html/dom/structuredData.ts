@@ -1,11 +1,13 @@
 import { jsonrepair } from 'jsonrepair';
 import { splitMarkupLines } from './markup.js';
+import type { ParsedHtml } from './parseHtml.js';
 import { readLines } from './textBlocks.js';
 
 /** A schema.org entity from JSON-LD or microdata. Any property may hold a value or an array. */
 export type Entity = Record<string, unknown>;
 
 const MAX_JSON_DEPTH = 12;
+const MAX_JSON_LD_LENGTH = 4_000_000;
 const MICRODATA_ATTRIBUTES = ['content', 'datetime'];
 
 export function isEntity(value: unknown): value is Entity {
@@ -14,6 +16,10 @@ export function isEntity(value: unknown): value is Entity {
 
 export function listValues(value: unknown): unknown[] {
   return [value ?? []].flat(3);
+}
+
+export function listEntities(value: unknown): Entity[] {
+  return listValues(value).filter(isEntity);
 }
 
 export function hasType(entity: Entity, pattern: RegExp): boolean {
@@ -35,9 +41,11 @@ export function getText(value: unknown): string | undefined {
   return listLines(listValues(value)[0]).join(' ') || undefined;
 }
 
-/** Published JSON-LD often has raw line feeds, trailing commas or comment wrappers. */
+/** Published JSON-LD often has raw line feeds, trailing commas, a semicolon or a comment wrapper. */
 function parseLenientJson(source: string): unknown {
-  const json = source.replace(/^[^[{]*(\[CDATA\[[^[{]*)?|\]\]>[^\]}]*$/g, '');
+  const text = source.replace(/<!\[CDATA\[|\]\]>/g, '');
+  const endIndex = Math.max(text.lastIndexOf('}'), text.lastIndexOf(']')) + 1;
+  const json = text.slice(text.search(/[[{]/), endIndex || undefined);
   for (const repairJson of [String, jsonrepair]) {
     try {
       return JSON.parse(repairJson(json));
@@ -50,9 +58,10 @@ function parseLenientJson(source: string): unknown {
 
 function collectEntities(value: unknown, depth = 0): Entity[] {
   if (depth > MAX_JSON_DEPTH) return [];
-  return listValues(value)
-    .filter(isEntity)
-    .flatMap((entity) => [entity, ...collectEntities(Object.values(entity), depth + 1)]);
+  return listEntities(value).flatMap((entity) => [
+    entity,
+    ...collectEntities(Object.values(entity), depth + 1),
+  ]);
 }
 
 /** Replaces each `{"@id": ...}` reference by the entity that it names. */
@@ -69,9 +78,12 @@ function resolveReferences(entities: Entity[]): void {
   }
 }
 
-function readJsonLd(document: Document): Entity[] {
-  const scripts = [...document.querySelectorAll('script')];
-  const entities = collectEntities(scripts.map((script) => parseLenientJson(script.textContent)));
+function readJsonLd(sources: string[]): Entity[] {
+  let totalLength = 0;
+  const boundedSources = sources.filter(
+    ({ length }) => (totalLength += length) <= MAX_JSON_LD_LENGTH,
+  );
+  const entities = collectEntities(boundedSources.map(parseLenientJson));
   resolveReferences(entities);
   return entities;
 }
@@ -90,6 +102,7 @@ function readMicrodata(document: Document): Entity[] {
   for (const element of document.querySelectorAll(scopeSelector)) {
     entitiesByElement.set(element, { '@type': element.getAttribute('itemtype')?.split(' ') ?? [] });
   }
+  if (entitiesByElement.size === 0) return [];
   for (const element of document.querySelectorAll('[itemprop]')) {
     const scope = element.parentElement?.closest(scopeSelector);
     const entity = scope && entitiesByElement.get(scope);
@@ -106,6 +119,6 @@ function readMicrodata(document: Document): Entity[] {
 }
 
 /** Returns every entity of the page, nested ones included, with JSON-LD first. */
-export function readEntities(document: Document): Entity[] {
-  return [...readJsonLd(document), ...readMicrodata(document)];
+export function readEntities({ jsonLdSources, document }: ParsedHtml): Entity[] {
+  return [...readJsonLd(jsonLdSources), ...readMicrodata(document)];
 }

@@ -1,3 +1,5 @@
+import { isElement, readRaisedDigits, startsNewWord } from './inlineText.js';
+import { ListPrefixes } from './listPrefixes.js';
 import { collapseWhitespace, removeListMarker } from './strings.js';
 
 /** A paragraph, heading, list item or table row. */
@@ -13,13 +15,9 @@ export interface TextBlock {
 
 const BLOCK_TAG_PATTERN =
   /^(p|div|section|article|main|header|footer|aside|nav|blockquote|figure|figcaption|address|center|details|summary|form|fieldset|legend|hr|[oud]l|li|d[dt]|table|caption|t[rdh]|pre|h[1-6])$/;
-const SKIPPED_TAG_PATTERN = /^(script|title|iframe|video|audio|object|canvas|button|rt|rp)$/;
+const SKIPPED_TAG_PATTERN = /^(title|iframe|video|audio|object|canvas|button|rt|rp)$/;
 /** A shorter list item is one line, even when its amount and its name are separate blocks. */
 const MAX_INLINE_ITEM_LENGTH = 120;
-
-export function isElement(node: Node): node is Element {
-  return node.nodeType === node.ELEMENT_NODE;
-}
 
 class BlockCollector {
   readonly blocks: TextBlock[] = [];
@@ -30,8 +28,9 @@ class BlockCollector {
   private isInsideLink = false;
   /** True inside a table row or a short list item, whose descendants share one line. */
   private isInsideRow = false;
-  /** The next number of each open list; null for a bulleted list. */
-  private readonly listCounters: (number | null)[] = [];
+  /** The cell boundaries since the block's last text, or null before its first text. */
+  private pendingCellCount: number | null = null;
+  private readonly listPrefixes = new ListPrefixes();
 
   visitChildren(parent: Node): void {
     for (let node = parent.firstChild; node; node = node.nextSibling) {
@@ -44,8 +43,9 @@ class BlockCollector {
     const { text, type, linkLength } = this;
     this.text = '';
     this.linkLength = 0;
+    this.pendingCellCount = null;
     if (!text.trim()) return;
-    const linkDensity = linkLength / text.replace(/\s/g, '').length;
+    const linkDensity = linkLength && linkLength / text.replace(/\s/g, '').length;
     if (type === 'preformatted') {
       this.blocks.push({ text: text.replace(/^\n+/, '').trimEnd(), type, linkDensity });
       return;
@@ -60,7 +60,12 @@ class BlockCollector {
   }
 
   private appendText(text: string): void {
-    this.text += this.type === 'preformatted' ? text : text.replace(/\s+/g, ' ');
+    if (/\S/.test(text)) {
+      // An empty cell between two others keeps its separator, so that the columns stay in order.
+      this.text += ' | '.repeat(this.pendingCellCount ?? 0);
+      this.pendingCellCount = 0;
+    }
+    this.text += this.type === 'preformatted' ? text : text.replaceAll('\n', ' ');
     if (this.isInsideLink) this.linkLength += text.replace(/\s/g, '').length;
   }
 
@@ -70,18 +75,24 @@ class BlockCollector {
     if (tagName === 'br') {
       this.text += '\n';
     } else if (this.isInsideRow && BLOCK_TAG_PATTERN.test(tagName)) {
-      const isNextCell = /^t[dh]$/.test(tagName) && this.text.trim() && element.textContent.trim();
-      this.text += isNextCell ? ' | ' : ' ';
+      if (/^t[dh]$/.test(tagName) && this.pendingCellCount !== null) this.pendingCellCount++;
+      this.text += ' ';
       this.visitChildren(element);
     } else if (BLOCK_TAG_PATTERN.test(tagName)) {
       this.visitBlock(element);
     } else {
-      if (startsNewWord(element)) this.text += ' ';
-      const wasInsideLink = this.isInsideLink;
-      this.isInsideLink ||= tagName === 'a' && element.hasAttribute('href');
-      this.visitChildren(element);
-      this.isInsideLink = wasInsideLink;
+      this.visitInline(element);
     }
+  }
+
+  private visitInline(element: Element): void {
+    const raisedDigits = readRaisedDigits(element);
+    if (raisedDigits) return this.appendText(raisedDigits);
+    if (startsNewWord(element)) this.text += ' ';
+    const wasInsideLink = this.isInsideLink;
+    this.isInsideLink ||= element.localName === 'a' && element.hasAttribute('href');
+    this.visitChildren(element);
+    this.isInsideLink = wasInsideLink;
   }
 
   private visitBlock(element: Element): void {
@@ -89,10 +100,8 @@ class BlockCollector {
     const tagName = element.localName;
     const parentType = this.type;
     const isList = tagName === 'ol' || tagName === 'ul';
-    if (isList) {
-      this.listCounters.push(tagName === 'ol' ? Number(element.getAttribute('start')) || 1 : null);
-    }
-    if (tagName === 'li') this.pendingPrefix = this.takeListPrefix();
+    if (isList) this.listPrefixes.openList(element);
+    if (tagName === 'li') this.pendingPrefix = this.listPrefixes.takePrefix(element);
     if (tagName === 'pre') this.type = 'preformatted';
     if (/^h\d$/.test(tagName)) this.type = 'heading';
     this.isInsideRow = isRow(element);
@@ -102,15 +111,16 @@ class BlockCollector {
     this.endBlock();
     this.type = parentType;
     if (tagName === 'li') this.pendingPrefix = undefined;
-    if (isList) this.listCounters.pop();
+    if (isList) this.listPrefixes.closeList();
   }
+}
 
-  private takeListPrefix(): string {
-    const depth = Math.max(this.listCounters.length - 1, 0);
-    const number = this.listCounters[depth] ?? null;
-    if (number !== null) this.listCounters[depth] = number + 1;
-    return '  '.repeat(depth) + (number === null ? '- ' : `${number}. `);
+/** Unlike `querySelector`, it compiles no selector, which costs more than a small subtree's visit. */
+function hasDescendant(parent: Element, tagPattern: RegExp): boolean {
+  for (let child = parent.firstElementChild; child; child = child.nextElementSibling) {
+    if (tagPattern.test(child.localName) || hasDescendant(child, tagPattern)) return true;
   }
+  return false;
 }
 
 /** A `<tr>` that holds paragraphs or lists belongs to a layout table and is not a row. */
@@ -121,17 +131,8 @@ function isRow(element: Element): boolean {
   return (
     element.localName === 'li' &&
     collapseWhitespace(element.textContent).length <= MAX_INLINE_ITEM_LENGTH &&
-    !element.querySelector('li, pre, h2, h3, h4')
+    !hasDescendant(element, /^(li|pre|h[234])$/)
   );
-}
-
-/** Style sheets separate adjacent spans such as `<span>Make</span><span>Suzuki</span>`. */
-function startsNewWord(element: Element): boolean {
-  const { previousSibling } = element;
-  if (!/^(span|a|label|time)$/.test(element.localName)) return false;
-  if (!previousSibling || !isElement(previousSibling)) return false;
-  const boundary = previousSibling.textContent.slice(-1) + element.textContent.slice(0, 1);
-  return /[\p{Ll}:]\p{Lu}|\p{N}\p{L}|[\p{L}:]\p{N}/u.test(boundary);
 }
 
 export function readBlocks(root: Node): TextBlock[] {
@@ -145,7 +146,7 @@ export function readLines(root: Node): string[] {
   return readBlocks(root).flatMap(({ text }) => text.split('\n'));
 }
 
-export function countCharacters(blocks: TextBlock[]): number {
+export function countCharacters(blocks: { text: string }[]): number {
   return blocks.reduce((sum, { text }) => sum + text.length, 0);
 }
 

@@ -1,8 +1,16 @@
 import type { SourcePage } from '../dom/sourcePage.js';
 import { toComparisonKey } from '../dom/strings.js';
-import { getText, isEntity, listLines, listValues, type Entity } from '../dom/structuredData.js';
-import { readLines } from '../dom/textBlocks.js';
-import { findVisiblePrice, formatPrice, parseAmount } from './price.js';
+import {
+  getText,
+  listEntities,
+  listLines,
+  listValues,
+  type Entity,
+} from '../dom/structuredData.js';
+import { listHeadings, type Heading } from '../headings.js';
+import { isSameName } from '../isSameName.js';
+import { formatPrice, parseAmount } from './amounts.js';
+import { findVisiblePrice } from './visiblePrice.js';
 
 export interface Product {
   name: string;
@@ -12,37 +20,41 @@ export interface Product {
 }
 
 const PRODUCT_TYPE_PATTERN = /^(Product|ProductGroup|ProductModel|IndividualProduct|Vehicle|Car)$/i;
-const MIN_SHARED_WORD_RATIO = 0.6;
+/** The price that a shop shows crossed out. */
+const PREVIOUS_PRICE_TYPE_PATTERN = /(StrikethroughPrice|ListPrice|MSRP|SRP)$/;
 
-const listWords = (text: string) => text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
-
-/** True when most words of the shorter name are in the longer one. */
-function isSameName(first = '', second = ''): boolean {
-  const [shorter, longer] = first.length < second.length ? [first, second] : [second, first];
-  const words = listWords(shorter);
-  const longerKey = toComparisonKey(longer);
-  const sharedCount = words.filter((word) => longerKey.includes(toComparisonKey(word))).length;
-  return sharedCount > 0 && sharedCount >= words.length * MIN_SHARED_WORD_RATIO;
+/** Returns `entities`, each followed by those in its `property`. References can repeat an entity. */
+function addChildren(entities: Entity[], property: string): Entity[] {
+  return [...new Set(entities.flatMap((entity) => [entity, ...listEntities(entity[property])]))];
 }
 
-const listEntities = (value: unknown) => listValues(value).filter(isEntity);
-
-function listOffers(product: Entity): Entity[] {
-  return [product, ...listEntities(product.hasVariant)]
-    .flatMap((variant) => listEntities(variant.offers))
-    .flatMap((offer) => [offer, ...listEntities(offer.offers)])
-    .flatMap((offer) => [offer, ...listEntities(offer.priceSpecification)])
-    .concat(product);
+function listOffers(products: Entity[]): Entity[] {
+  const offers = addChildren(products, 'hasVariant').flatMap(({ offers }) => listEntities(offers));
+  return [...addChildren([...new Set(offers)], 'offers'), ...products];
 }
 
-function readOfferPrice(offer: Entity): string | undefined {
-  const currency = getText(offer.priceCurrency);
-  const [price, lowPrice, highPrice] = [offer.price, offer.lowPrice, offer.highPrice].map((value) =>
-    parseAmount(getText(value), currency),
+/** A JSON number is exact, whereas the separators of a text are ambiguous. */
+function readAmount(value: unknown, currency: string | undefined): number | undefined {
+  const [amount] = listValues(value);
+  return typeof amount === 'number' ? amount : parseAmount(getText(amount), currency);
+}
+
+function readPrice(entity: Entity, currency: string | undefined): string {
+  const [price, lowPrice, highPrice] = [entity.price, entity.lowPrice, entity.highPrice].map(
+    (value) => readAmount(value, currency) || undefined,
   );
   const isRange = !price && highPrice !== lowPrice;
   const amounts = isRange ? [lowPrice, highPrice] : [price ?? lowPrice];
   return amounts.flatMap((amount) => (amount ? formatPrice(amount, currency) : [])).join(' – ');
+}
+
+function readOfferPrice(offer: Entity): string | undefined {
+  const isPrevious = ({ priceType }: Entity) =>
+    PREVIOUS_PRICE_TYPE_PATTERN.test(getText(priceType) ?? '');
+  return addChildren([offer], 'priceSpecification')
+    .sort((first, second) => Number(isPrevious(first)) - Number(isPrevious(second)))
+    .map((entity) => readPrice(entity, getText(entity.priceCurrency ?? offer.priceCurrency)))
+    .find(Boolean);
 }
 
 function readMetaPrice(page: SourcePage): string | undefined {
@@ -53,12 +65,12 @@ function readMetaPrice(page: SourcePage): string | undefined {
 }
 
 /** Returns the heading that names the product, or else the page's last top-level heading. */
-function findHeading(page: SourcePage, names: (string | undefined)[]): Element | undefined {
-  const mainHeadings = [...page.document.querySelectorAll('h1')];
-  const namedHeading = [...mainHeadings, ...page.document.querySelectorAll('h2')].find((heading) =>
-    names.some((name) => isSameName(readLines(heading).join(' '), name)),
+function findHeading(page: SourcePage, names: (string | undefined)[]): Heading | undefined {
+  const isNamed = ({ text }: Heading) => names.some((name) => isSameName(text, name));
+  const mainHeadings = listHeadings(page, 'h1');
+  return (
+    mainHeadings.find(isNamed) ?? listHeadings(page, 'h2').find(isNamed) ?? mainHeadings.at(-1)
   );
-  return namedHeading ?? mainHeadings.at(-1);
 }
 
 /** Titles add slogans, headings add labels, and entity names omit brands; two that agree win. */
@@ -79,11 +91,12 @@ function findProductEntities(page: SourcePage, title: string | undefined): Entit
 }
 
 function readDeclaredPrice(page: SourcePage, products: Entity[]): string | undefined {
-  const offers = products.flatMap(listOffers);
+  const offers = listOffers(products);
   // Some shops publish the offer without the product that it belongs to.
   const pageOffers = page.findEntities(/^(Aggregate)?Offer$/);
   if (pageOffers.length === 1 && !page.isDeclaredArticle) offers.push(...pageOffers);
-  return offers.map(readOfferPrice).find(Boolean) ?? readMetaPrice(page);
+  const pricedOffer = offers.find(readOfferPrice);
+  return pricedOffer ? readOfferPrice(pricedOffer) : readMetaPrice(page);
 }
 
 /** Returns the product that the page is about, as opposed to one that it lists or mentions. */
@@ -96,9 +109,9 @@ export function readProduct(page: SourcePage, title: string | undefined): Produc
 
   let price = readDeclaredPrice(page, products);
   if (!price && heading && (isDeclaredProduct || !page.isDeclaredArticle)) {
-    price = findVisiblePrice(heading, { isDeclaredProduct });
+    price = findVisiblePrice(heading.element, { isDeclaredProduct });
   }
-  const name = chooseName(title, heading && readLines(heading).join(' '), entityName);
+  const name = chooseName(title, heading?.text, entityName);
   if (!name || !(price || isDeclaredProduct)) return undefined;
   return {
     name,

@@ -1,5 +1,5 @@
 import { toComparisonKey } from '../dom/strings.js';
-import type { TextBlock } from '../dom/textBlocks.js';
+import { countCharacters, type TextBlock } from '../dom/textBlocks.js';
 import type { Recipe, RecipeLine } from './recipe.js';
 import { isIngredientsHeading } from './recipeHeadings.js';
 import { hasQuantities, MAX_INGREDIENT_LENGTH, toIngredients } from './visibleRecipe.js';
@@ -8,6 +8,8 @@ import { hasQuantities, MAX_INGREDIENT_LENGTH, toIngredients } from './visibleRe
 const MAX_SKIPPED_LINE_COUNT = 2;
 /** Structured data with fewer lines than this holds a tag or a teaser, not the list. */
 const MIN_COMPLETE_LINE_COUNT = 3;
+/** Bounds the search for a list on the page, which is quadratic. */
+const MAX_MATCHED_LINE_COUNT = 100;
 
 /** Returns the index after the last of `keys`, when `lineKeys` contain all of them in order. */
 function matchInOrder(keys: string[], lineKeys: string[], startIndex: number): number | undefined {
@@ -46,10 +48,6 @@ function findShownIngredients(ingredients: RecipeLine[], lines: TextBlock[]) {
   return undefined;
 }
 
-function countCharacters(lines: RecipeLine[]): number {
-  return lines.reduce((sum, { text }) => sum + text.length, 0);
-}
-
 function chooseLines(structuredLines: RecipeLine[], visibleLines: RecipeLine[] = []): RecipeLine[] {
   const isIncomplete =
     structuredLines.length < MIN_COMPLETE_LINE_COUNT &&
@@ -64,8 +62,9 @@ export function mergeRecipe(
   visible: Recipe | undefined,
   lines: TextBlock[],
 ): Recipe {
+  const ingredientCount = structured.ingredients.length;
   const shownIngredients =
-    structured.ingredients.length >= MIN_COMPLETE_LINE_COUNT
+    ingredientCount >= MIN_COMPLETE_LINE_COUNT && ingredientCount <= MAX_MATCHED_LINE_COUNT
       ? findShownIngredients(structured.ingredients, lines)
       : undefined;
   return {

@@ -9,9 +9,9 @@ const STEPS_PATTERN =
 const OTHER_SECTION_PATTERN =
   /^(recipe |special )?(notes?|tips?|nutrition\w*|comments?|reviews?|details|equipment|tools|you.ll need)\b/i;
 
-const matchHeading = (pattern: RegExp) => (block: TextBlock) =>
+const createHeadingMatcher = (pattern: RegExp) => (block: TextBlock) =>
   block.text.length <= MAX_HEADING_LENGTH && !block.text.endsWith('.') && pattern.test(block.text);
 
-export const isIngredientsHeading = matchHeading(INGREDIENTS_PATTERN);
-export const isStepsHeading = matchHeading(STEPS_PATTERN);
-export const isOtherSectionHeading = matchHeading(OTHER_SECTION_PATTERN);
+export const isIngredientsHeading = createHeadingMatcher(INGREDIENTS_PATTERN);
+export const isStepsHeading = createHeadingMatcher(STEPS_PATTERN);
+export const isOtherSectionHeading = createHeadingMatcher(OTHER_SECTION_PATTERN);

@@ -1,6 +1,7 @@
 import type { SourcePage } from '../dom/sourcePage.js';
 import { removeListMarker, toComparisonKey } from '../dom/strings.js';
 import { getText, isEntity, listLines, listValues, type Entity } from '../dom/structuredData.js';
+import { isSameName } from '../isSameName.js';
 import { toStep, type Recipe, type RecipeLine } from './recipe.js';
 
 const MAX_SECTION_DEPTH = 4;
@@ -40,8 +41,22 @@ function readStepLines(step: unknown): string[] {
   return [[`${name.text.replace(/[.:]$/, '')}:`, ...lines].join(' ')];
 }
 
+/** Splits "1. Boil. 2. Drain." at its numbers, provided that they count from 1. */
+function splitNumberedSteps(line: string): string[] {
+  const parts = line.split(/(?<=[.!?]) (?=\d{1,2}[.)] )/);
+  const isSequence = parts.every((part, index) => Number.parseInt(part) === index + 1);
+  return isSequence ? parts : [line];
+}
+
+/** Returns the values of a list, without the `ListItem`s that may wrap them. */
+function listMembers(value: unknown): unknown[] {
+  return listValues(value).flatMap((member) =>
+    isEntity(member) && member.item ? listValues(member.item) : [member],
+  );
+}
+
 function readSteps(instructions: unknown, depth = 0): RecipeLine[] {
-  const items = listValues(instructions);
+  const items = listMembers(instructions);
   return items.flatMap((item) => {
     if (isEntity(item) && item.itemListElement && depth < MAX_SECTION_DEPTH) {
       const headings = toStep(getText(item.name) ?? '').map(({ text }) => ({
@@ -50,7 +65,7 @@ function readSteps(instructions: unknown, depth = 0): RecipeLine[] {
       }));
       return [...headings, ...readSteps(item.itemListElement, depth + 1)];
     }
-    const lines = readStepLines(item);
+    const lines = readStepLines(item).flatMap(splitNumberedSteps);
     // A single value, or one that numbers its own lines, holds several steps.
     const isList =
       items.length === 1 || lines.slice(1).some((line) => removeListMarker(line) !== line);
@@ -58,21 +73,38 @@ function readSteps(instructions: unknown, depth = 0): RecipeLine[] {
   });
 }
 
+/** A `PropertyValue` holds the amount and the unit apart from the name. */
+function readIngredient(value: unknown): string | undefined {
+  if (!isEntity(value) || !value.value) return getText(value);
+  return [value.value, value.unitText, value.name].flatMap((part) => getText(part) ?? []).join(' ');
+}
+
 function readIngredients(entity: Entity): RecipeLine[] {
-  const values = listValues(entity.recipeIngredient ?? entity.ingredients);
+  const values = listValues(entity.recipeIngredient ?? entity.ingredients).flatMap((value) =>
+    isEntity(value) && value.itemListElement ? listMembers(value.itemListElement) : [value],
+  );
   // One value is the whole list; of several, each is one ingredient whose markup may span lines.
-  const lines = values.length > 1 ? values.map(getText) : listLines(values);
+  const lines =
+    values.length > 1 || isEntity(values[0]) ? values.map(readIngredient) : listLines(values);
   return lines.flatMap((line) => (line ? [{ text: line.replace(/^[-–•*·▢□]\s+/, '') }] : []));
 }
 
-/** Returns the page's first schema.org recipe that has an ingredient or a step. */
-export function readStructuredRecipe(page: SourcePage): Recipe | undefined {
-  return page
-    .findEntities(/^Recipe$/i)
-    .map((entity) => ({
-      ingredients: readIngredients(entity),
-      steps: readSteps(entity.recipeInstructions),
-      facts: readFacts(entity),
-    }))
-    .find(({ ingredients, steps }) => ingredients.length + steps.length > 0);
+/**
+ * Returns the schema.org recipe that `title` names, or else the first. One with neither an
+ * ingredient nor a step is a teaser.
+ */
+export function readStructuredRecipe(
+  page: SourcePage,
+  title: string | undefined,
+): Recipe | undefined {
+  const entities = page.findEntities(/^Recipe$/i);
+  const namedEntities = entities.filter((entity) => isSameName(getText(entity.name), title));
+  for (const entity of [...namedEntities, ...entities]) {
+    const ingredients = readIngredients(entity);
+    const steps = readSteps(entity.recipeInstructions);
+    if (ingredients.length + steps.length > 0) {
+      return { ingredients, steps, facts: readFacts(entity) };
+    }
+  }
+  return undefined;
 }

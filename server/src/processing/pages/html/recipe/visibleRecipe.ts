@@ -55,7 +55,7 @@ export function toIngredients(lines: TextBlock[]): RecipeLine[] {
   return lines
     .filter(({ text, linkDensity }) => /\p{L}/u.test(text) && (isList || linkDensity < 1))
     .map(({ text, type }) => ({
-      text: removeListMarker(text).replaceAll(' | ', ' '),
+      text: removeListMarker(text).replaceAll(' |', ''),
       isHeading:
         type === 'heading' ||
         text.endsWith(':') ||

@@ -7,8 +7,7 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createFetchPolicy } from '../../src/processing/download/fetchPolicy.js';
 import { createHttpClient } from '../../src/processing/download/httpClient.js';
 import { startLoopbackServer } from '../support/loopbackServer.js';
-
-const lookupLoopback = async () => [{ address: '127.0.0.1', family: 4 }];
+import { lookupLoopback } from './support.js';
 
 async function startServer(listener) {
   const server = await startLoopbackServer(listener);

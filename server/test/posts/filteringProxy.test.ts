@@ -1,8 +1,8 @@
 import { ProxyAgent, request } from 'undici';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startFilteringProxy } from '../../src/processing/posts/ytDlp/filteringProxy.js';
+import { createMockHostPolicy } from '../download/support.js';
 import { startLoopbackServer } from '../support/loopbackServer.js';
-import { createLoopbackPolicy } from './support/testReader.js';
 
 const BODY = 'x'.repeat(10_000);
 
@@ -16,7 +16,7 @@ describe.each([
     const server = await startLoopbackServer(listener);
     const { port } = new URL(server.origin);
     const proxy = await startFilteringProxy(
-      createLoopbackPolicy(isAllowed ? [`http://media.test:${port}`] : []),
+      createMockHostPolicy(isAllowed ? [`http://media.test:${port}`] : []),
     );
     const dispatcher = new ProxyAgent({ uri: proxy.url, proxyTunnel });
     onTestFinished(() => Promise.all([dispatcher.destroy(), proxy.close(), server.close()]));

@@ -1,4 +1,5 @@
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { createLoopbackPolicy } from '../../dev/standalone/loopbackPolicy.js';
 import { parseLink } from '../../src/links/parseLink.js';
 import { MAX_VIDEO_SECONDS } from '../../src/processing/content.js';
 import { createHttpClient } from '../../src/processing/download/httpClient.js';
@@ -7,12 +8,7 @@ import { isYtDlpInstalled } from '../../src/processing/posts/postReader.js';
 import { ProcessingError } from '../../src/processing/processingError.js';
 import { startLoopbackServer } from '../support/loopbackServer.js';
 import { buildTikTokPage, buildXPost, buildXResponse } from './support/platformResponses.js';
-import {
-  createContext,
-  createLoopbackPolicy,
-  createTestReader,
-  readText,
-} from './support/testReader.js';
+import { createContext, createTestReader, readText } from './support/testReader.js';
 import {
   createYtDlpStandIn,
   PRIVATE_POST_ERROR,

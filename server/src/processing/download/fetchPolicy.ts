@@ -7,7 +7,7 @@ import { ProcessingError } from '../processingError.js';
 /** IANA allocates public IPv6 addresses from this block only. */
 const GLOBAL_UNICAST_CIDR = ipaddr.IPv6.parseCIDR('2000::/3');
 
-export interface FetchPolicyOptions {
+interface FetchPolicyOptions {
   /** Origins, such as `http://127.0.0.1:4010`, whose host and port may have any address. */
   allowedOrigins?: string[];
   /** Replaces the system's DNS resolver. */

@@ -20,12 +20,12 @@ export interface RequestOptions extends RequestParameters {
   signal?: AbortSignal;
 }
 
-export interface DownloadOptions extends RequestOptions {
+interface DownloadOptions extends RequestOptions {
   /** Counted after decompression. Defaults to `MAX_DOWNLOAD_BYTES`. */
   maxBytes?: number;
 }
 
-export interface HttpResponse {
+interface HttpResponse {
   /** The URL after redirects. */
   url: string;
   contentType: string | undefined;

@@ -1,4 +1,5 @@
 import { pipeline, type Readable, type Transform } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { constants, createBrotliDecompress, createUnzip } from 'node:zlib';
 import { ProcessingError } from '../processingError.js';
 
@@ -61,10 +62,8 @@ export class ResponseBody {
     }
   }
 
-  async read(maxBytes: number): Promise<Buffer> {
-    const chunks: Buffer[] = [];
-    for await (const chunk of this.stream(maxBytes)) chunks.push(chunk);
-    return Buffer.concat(chunks);
+  read(maxBytes: number): Promise<Buffer> {
+    return buffer(this.stream(maxBytes));
   }
 
   private async readChunk(): Promise<Buffer | undefined> {

@@ -15,7 +15,7 @@ export { isYtDlpInstalled } from './ytDlp/runYtDlp.js';
 /** TikTok's limit, the highest of the three platforms. */
 const MAX_IMAGE_COUNT = 35;
 
-export interface PostReaderOptions extends YtDlpOptions {
+interface PostReaderOptions extends YtDlpOptions {
   httpClient: Pick<HttpClient, 'downloadFile'>;
   pageReader: Pick<PageReader, 'readPage'>;
 }

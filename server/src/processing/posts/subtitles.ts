@@ -39,7 +39,8 @@ function parseCue(block: string): Cue | undefined {
 /** Segmented subtitles repeat a cue in each segment, and roll-up subtitles repeat its last line. */
 function removeRepeatedLines(cue: Cue, previousCue: Cue | undefined): string[] {
   if (cue.timing === previousCue?.timing) {
-    return cue.lines.filter((line) => !previousCue.lines.includes(line));
+    const previousLines = new Set(previousCue.lines);
+    return cue.lines.filter((line) => !previousLines.has(line));
   }
   const isRollUp = cue.lines.length > 1 && cue.lines[0] === previousCue?.lines.at(-1);
   return isRollUp ? cue.lines.slice(1) : cue.lines;

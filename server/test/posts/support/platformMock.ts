@@ -3,8 +3,8 @@ import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:https';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { execa } from 'execa';
 import { Server as ProxyServer } from 'proxy-chain';
+import { createCertificate } from '../../download/support.js';
 import { startLoopbackServer } from '../../support/loopbackServer.js';
 
 const PLATFORM_HOSTS = [
@@ -39,7 +39,8 @@ export async function startPlatformMock() {
   }
 
   const mediaServer = await startLoopbackServer(handleRequest);
-  const tlsServer = createServer(await createCertificate(directory), handleRequest);
+  const { tlsOptions } = await createCertificate(directory, 'platform.test');
+  const tlsServer = createServer(tlsOptions, handleRequest);
   await once(tlsServer.listen(0, '127.0.0.1'), 'listening');
   const tlsPort = tlsServer.address().port;
 
@@ -77,16 +78,6 @@ export async function startPlatformMock() {
       await Promise.all([portMapper.close(true), mediaServer.close()]);
       await rm(directory, { recursive: true });
     },
-  };
-}
-
-async function createCertificate(directory) {
-  await execa({
-    cwd: directory,
-  })`openssl req -x509 -newkey rsa:2048 -nodes -subj /CN=mock -keyout key.pem -out cert.pem`;
-  return {
-    key: await readFile(join(directory, 'key.pem')),
-    cert: await readFile(join(directory, 'cert.pem')),
   };
 }
 

@@ -2,20 +2,12 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
-import { createFetchPolicy } from '../../../src/processing/download/fetchPolicy.js';
 import { createHttpClient } from '../../../src/processing/download/httpClient.js';
 import { createPostReader } from '../../../src/processing/posts/postReader.js';
-
-/** Resolves every host to loopback, where it allows only `allowedOrigins`. */
-export function createLoopbackPolicy(allowedOrigins = []) {
-  return createFetchPolicy({
-    allowedOrigins,
-    lookup: async () => [{ address: '127.0.0.1', family: 4 }],
-  });
-}
+import { createMockHostPolicy } from '../../download/support.js';
 
 export function createTestReader({ ytDlpPath, allowedOrigins, pageReader }) {
-  const fetchPolicy = createLoopbackPolicy(allowedOrigins);
+  const fetchPolicy = createMockHostPolicy(allowedOrigins);
   const httpClient = createHttpClient(fetchPolicy);
   return createPostReader({ ytDlpPath, fetchPolicy, httpClient, pageReader });
 }

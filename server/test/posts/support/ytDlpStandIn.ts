@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseLink } from '../../../src/links/parseLink.js';
 
-export interface ScriptedPost {
+interface ScriptedPost {
   caption?: string;
   author?: string;
   /** Makes it a video post. The download pass copies this file. */

@@ -20,7 +20,7 @@ const EXTRACTOR_NAMES: Record<PlatformName, string> = {
   x: 'twitter',
 };
 
-export interface ExtractedPost extends PostDetails {
+interface ExtractedPost extends PostDetails {
   imageUrls: string[];
   /** The post's first video. */
   video?: MediaEntry;

@@ -7,7 +7,7 @@ import { ProcessingError } from '../../processingError.js';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 
-export interface FilteringProxy {
+interface FilteringProxy {
   url: string;
   /** The policy's error for the first request that it blocked. */
   getBlockedError(): ProcessingError | undefined;

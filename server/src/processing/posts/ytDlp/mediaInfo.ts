@@ -27,7 +27,7 @@ export const mediaInfoSchema = entrySchema.extend({
 });
 
 export type MediaEntry = z.infer<typeof entrySchema>;
-export type MediaInfo = z.infer<typeof mediaInfoSchema>;
+type MediaInfo = z.infer<typeof mediaInfoSchema>;
 
 export function listEntries(info: MediaInfo): MediaEntry[] {
   return info.entries?.filter((entry) => entry !== null) ?? [info];

@@ -46,7 +46,7 @@ export interface RunOptions extends YtDlpOptions {
   signal: AbortSignal;
 }
 
-export interface RunResult {
+interface RunResult {
   /** May contain cookies, so it must not be logged. */
   stdout: string;
   /** Present when the process failed. */

@@ -10,7 +10,7 @@ import type { StackScreenProps } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { PressableCard } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
-import { Header } from '../ui/Header';
+import { Header, HeaderButton } from '../ui/Header';
 import { List } from '../ui/List';
 import { LoaderRing } from '../ui/LoaderRing';
 import { ResourceFallback } from '../ui/ResourceFallback';
@@ -40,7 +40,7 @@ export function AddSavesScreen({ navigation, route }: StackScreenProps<'AddSaves
       <Header
         title="Add saves"
         onBack={navigation.goBack}
-        actions={<Button isCompact label="Done" variant="text" onPress={navigation.goBack} />}
+        actions={<HeaderButton label="Done" onPress={navigation.goBack} />}
       />
       <List
         source={library}

@@ -10,7 +10,7 @@ import type { TabScreenProps } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
-import { Header } from '../ui/Header';
+import { Header, HeaderButton } from '../ui/Header';
 import { List } from '../ui/List';
 import { OptionRow } from '../ui/OptionRow';
 import { ResourceFallback } from '../ui/ResourceFallback';
@@ -33,15 +33,7 @@ export function FoldersScreen({ navigation }: TabScreenProps<'Folders'>) {
     <Screen>
       <Header
         title="Folders"
-        actions={
-          <Button
-            isCompact
-            label="New folder"
-            icon="add"
-            variant="text"
-            onPress={openNewFolderDialog}
-          />
-        }
+        actions={<HeaderButton label="New folder" icon="add" onPress={openNewFolderDialog} />}
       />
       <List
         source={folders}

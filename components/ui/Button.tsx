@@ -15,7 +15,7 @@ const VARIANTS = {
 
 const DISABLED = { className: 'border-white/5 bg-white/5', tone: 'tertiary' } as const;
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
@@ -25,6 +25,8 @@ interface ButtonProps {
   isDisabled?: boolean;
   /** Replaces `label` for screen readers when the label is ambiguous out of context. */
   accessibilityLabel?: string;
+  /** For a button inside a bar of fixed height. */
+  maxFontSizeMultiplier?: number;
   className?: string;
 }
 
@@ -37,6 +39,7 @@ export function Button({
   isLoading = false,
   isDisabled = false,
   accessibilityLabel = label,
+  maxFontSizeMultiplier,
   className,
 }: ButtonProps) {
   const appearance = isDisabled ? DISABLED : VARIANTS[variant];
@@ -61,6 +64,7 @@ export function Button({
       <Text
         variant={isCompact ? 'label' : 'subheading'}
         tone={appearance.tone}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         className="shrink text-center"
       >
         {label}

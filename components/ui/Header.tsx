@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Button, type ButtonProps } from './Button';
 import { IconButton } from './IconButton';
 import { Pill } from './Pill';
 import { Text } from './Text';
@@ -10,7 +11,7 @@ import { applyOpacity, colors, MAX_BAR_FONT_SCALE, sizes, textColors } from './t
 
 const SCRIM_COLORS = [
   colors.background,
-  applyOpacity(colors.background, 0.96),
+  colors.background,
   applyOpacity(colors.background, 0),
 ] as const;
 
@@ -68,6 +69,13 @@ export function Header({ actions, ...titleProps }: HeaderProps) {
       {actions && <Pill>{actions}</Pill>}
     </HeaderFrame>
   );
+}
+
+type HeaderButtonProps = Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
+
+/** A text button for a header's `actions`. */
+export function HeaderButton(props: HeaderButtonProps) {
+  return <Button isCompact variant="text" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} {...props} />;
 }
 
 const styles = StyleSheet.create({

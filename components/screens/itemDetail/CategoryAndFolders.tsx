@@ -62,8 +62,7 @@ export function CategoryAndFolders({ item, isEditable }: CategoryAndFoldersProps
       </Card>
       {!isEditable && (
         <Text variant="caption" tone="secondary" className="px-1">
-          {item.owner_display_name ? `Saved by ${item.owner_display_name}. ` : ''}Only the person
-          who saved it can change it.
+          Saved by {item.owner_display_name || 'another member'}. Only they can change it.
         </Text>
       )}
     </View>

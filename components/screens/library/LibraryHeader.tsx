@@ -46,7 +46,7 @@ export function LibraryHeader({
         <TextInput
           role="searchbox"
           aria-label="Search your saves"
-          placeholder={isSearchActive ? 'A word, a dish, a place…' : 'Search saves'}
+          placeholder={isSearchActive ? 'A word, a dish, a place…' : 'Search'}
           value={query}
           onChangeText={onQueryChange}
           onFocus={() => setIsFocused(true)}

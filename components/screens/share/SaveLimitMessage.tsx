@@ -22,7 +22,7 @@ export function SaveLimitMessage({ onClose }: SaveLimitMessageProps) {
         tone="warning"
         icon="hourglass"
         title="Weekly save limit reached"
-        message="This link will wait at the top of your library. Upgrade to save it now, or send it again on Monday."
+        message="The link will wait in your library. Upgrade to save it now, or send it again on Monday."
       />
       <View className="gap-1">
         <Button label="Upgrade" icon="infinite" onPress={openPlan} />

@@ -1,5 +1,5 @@
-import DataLoader from 'dataloader';
 import type { RequestHandler } from 'express';
+import { batchCalls } from '../db/batchCalls.js';
 import type { Database } from '../db/pool.js';
 import { ApiError } from '../http/apiError.js';
 import { findCallers, type Caller } from './sessions.js';
@@ -12,16 +12,10 @@ declare module 'express-serve-static-core' {
 }
 
 export function createAuthenticator(db: Database): RequestHandler {
-  // Requests that arrive in one turn of the event loop share a query. Nothing is cached, so a
-  // revoked token fails at once in every API process.
-  const callerLoader = new DataLoader((tokens: readonly string[]) => findCallers(db, tokens), {
-    cache: false,
-    batchScheduleFn: setImmediate,
-  });
-
+  const findCaller = batchCalls((tokens: readonly string[]) => findCallers(db, tokens));
   return async (request, response, next) => {
     const accessToken = request.get('Authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
-    const caller = accessToken && (await callerLoader.load(accessToken));
+    const caller = accessToken && (await findCaller(accessToken));
     if (!caller) {
       response.set('WWW-Authenticate', 'Bearer');
       throw new ApiError('unauthorized', 'The bearer token is missing, expired or revoked');

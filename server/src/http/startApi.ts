@@ -5,10 +5,13 @@ import type { RequestHandler } from 'express';
 import type { IdTokenVerifier } from '../auth/idTokenVerifier.js';
 import type { ReceiptVerifier } from '../billing/receiptVerifier.js';
 import { StartupError, type ApiConfig } from '../config.js';
+import { batchCalls } from '../db/batchCalls.js';
+import { insertNewItems } from '../items/newItems.js';
 import type { Logger } from '../logger.js';
 import { openResources } from '../openResources.js';
 import type { FetchPolicy } from '../processing/download/fetchPolicy.js';
 import type { Service } from '../runProcess.js';
+import type { ApiServices } from './apiServices.js';
 import { createApp } from './createApp.js';
 import { createServer } from './createServer.js';
 
@@ -29,7 +32,13 @@ export async function startApi(
   { logger, idTokenVerifier, receiptVerifier, fetchPolicy, middleware = [] }: ApiAdapters,
 ): Promise<Service & { port: number }> {
   const resources = await openResources(config, fetchPolicy, logger);
-  const app = createApp({ ...resources, idTokenVerifier, receiptVerifier }, config, middleware);
+  const services: ApiServices = {
+    ...resources,
+    idTokenVerifier,
+    receiptVerifier,
+    insertNewItem: batchCalls((newItems) => insertNewItems(resources.pool, newItems)),
+  };
+  const app = createApp(services, config, middleware);
   const server = createServer(app).listen(config.PORT);
   await once(server, 'listening').catch((error: unknown) => {
     throw new StartupError(`Cannot listen on PORT ${config.PORT}. ${String(error)}`);

@@ -12,8 +12,8 @@ import {
   addThumbnailUrl,
   ITEM_DETAIL_COLUMNS,
   ITEM_SUMMARY_COLUMNS,
+  type ItemRow,
   type ItemSummaryRow,
-  type ThumbnailRow,
 } from './itemRows.js';
 import type { Item, ItemPage } from './itemSchemas.js';
 
@@ -58,7 +58,7 @@ export async function getItem(
   itemId: string,
   baseUrl: string,
 ): Promise<Item> {
-  const row = await queryOptionalRow<ThumbnailRow<Item>>(db, SELECT_VISIBLE_ITEM, [userId, itemId]);
+  const row = await queryOptionalRow<ItemRow>(db, SELECT_VISIBLE_ITEM, [userId, itemId]);
   if (!row) throw createItemNotFoundError(itemId);
   return addThumbnailUrl(row, baseUrl);
 }
@@ -71,7 +71,7 @@ export async function* iterateOwnItems(
 ): AsyncGenerator<Item> {
   let position = FIRST_POSITION;
   for (;;) {
-    const rows = await queryRows<ThumbnailRow<Item>>(
+    const rows = await queryRows<ItemRow>(
       db,
       `SELECT ${ITEM_COLUMNS}
        FROM items

@@ -1,5 +1,5 @@
 import { buildThumbnailUrl } from '../media/thumbnails.js';
-import type { ItemSummary } from './itemSchemas.js';
+import type { Item, ItemSummary } from './itemSchemas.js';
 
 /** The columns of an ItemSummary, from a relation named `items`. */
 export const ITEM_SUMMARY_COLUMNS = `
@@ -19,6 +19,7 @@ export type ThumbnailRow<Response> = Omit<Response, 'thumbnail_url'> & {
 };
 
 export type ItemSummaryRow = ThumbnailRow<ItemSummary>;
+export type ItemRow = ThumbnailRow<Item>;
 
 /** Changes `row` in place, since a copy of every row slows a list down measurably. */
 export function addThumbnailUrl<Row extends { thumbnail_key: string | null }>(

@@ -12,7 +12,7 @@ export type QueueName = (typeof QUEUE_NAMES)[number];
 const MAX_BACKLOG_COUNT = 50;
 
 /**
- * Returns SQL that inserts a job for the row of the relation `queued_item`. pg-boss documents its
+ * Returns SQL that inserts a job for each row of the relation `queued_item`. pg-boss documents its
  * job table for this use. Every user's first unfinished item runs before any user's second.
  */
 export function buildJobInsert(queueName: QueueName): string {

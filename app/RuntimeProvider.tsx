@@ -6,8 +6,8 @@ import { useProfile } from '../hooks/useSession';
 import { startAccountSync } from '../services/accountSync';
 import { trackConnectivity } from '../services/connectivity';
 import { listenForInviteLinks } from '../services/invites';
+import { receiveShare } from '../services/receiveShare';
 import type { Runtime } from '../services/runtime';
-import { receiveShare } from '../services/shareQueue';
 
 interface RuntimeProviderProps {
   runtime: Runtime;

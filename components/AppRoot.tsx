@@ -18,8 +18,8 @@ import { useSessionStatus } from '../hooks/useSession';
 import { StackNavigator } from './navigation/StackNavigator';
 import { CrashScreen } from './screens/CrashScreen';
 import { ConfirmationHost } from './ui/ConfirmationHost';
-import { navigationTheme, paperTheme } from './ui/libraryThemes';
 import { OverlayHost } from './ui/Overlay';
+import { navigationTheme, paperTheme } from './ui/providerThemes';
 import { colors } from './ui/theme';
 import { ToastHost } from './ui/ToastHost';
 

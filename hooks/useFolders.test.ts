@@ -85,9 +85,8 @@ test('a removed item leaves the folder', async () => {
   });
 });
 
-test('a removed member leaves with their items, and the invite code changes', async () => {
+test('a removed member leaves with their items', async () => {
   const { result, member } = await renderOwnFolder();
-  const oldCode = result.current.folder.data.invite_code;
 
   await runAction(() => result.current.removeMember.mutateAsync(member.id));
 
@@ -95,6 +94,14 @@ test('a removed member leaves with their items, and the invite code changes', as
     items: { data: [] },
     folder: { data: { members: [{ role: 'owner' }] } },
   });
+});
+
+test('removing a member shows the new invite code', async () => {
+  const { result, member } = await renderOwnFolder();
+  const oldCode = result.current.folder.data.invite_code;
+
+  await runAction(() => result.current.removeMember.mutateAsync(member.id));
+
   expect(result.current.folder.data.invite_code).not.toBe(oldCode);
 });
 

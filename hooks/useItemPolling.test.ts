@@ -24,15 +24,22 @@ async function countPollsInOneMinute(api) {
   return api.getRequests('GET /items/{id}').length - initialCount;
 }
 
-test('a card updates without a refetch of the list or a new identity for other cards', async () => {
+test('a card updates without a refetch of the list', async () => {
   const { api, result, finishItem } = await renderProcessingItem();
-  const olderItem = result.current.data[1];
 
   await finishItem({ status: 'ready', title: 'Soup' });
 
   expect(result.current.data[0]).toMatchObject({ status: 'ready', title: 'Soup' });
-  expect(result.current.data[1]).toBe(olderItem);
   expect(api.getRequests('GET /items')).toHaveLength(1);
+});
+
+test('the other items keep their identity when one finishes', async () => {
+  const { result, finishItem } = await renderProcessingItem();
+  const olderItem = result.current.data[1];
+
+  await finishItem({ status: 'ready' });
+
+  expect(result.current.data[1]).toBe(olderItem);
 });
 
 test('an open item updates by itself', async () => {
@@ -85,9 +92,16 @@ test('polling pauses in the background', async () => {
   const { api } = await renderProcessingItem();
 
   await device.setAppState('background');
+
   expect(await countPollsInOneMinute(api)).toBe(0);
+});
+
+test('polling resumes in the foreground', async () => {
+  const { api } = await renderProcessingItem();
+  await device.setAppState('background');
 
   await device.setAppState('active');
+
   expect(await countPollsInOneMinute(api)).toBeGreaterThan(0);
 });
 

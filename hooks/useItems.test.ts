@@ -74,7 +74,7 @@ describe('useLibrary', () => {
     });
   });
 
-  test('gives up at the request timeout', async () => {
+  test('fails at the request timeout', async () => {
     const api = new InMemoryApi();
     api.hold('GET /items');
     const { result } = await renderAppHook(() => useLibrary(), { api });

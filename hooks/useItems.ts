@@ -34,11 +34,11 @@ export function useLibrary(category?: Category): ListResource<ItemSummary> {
 
   // Until a category has loaded, and offline, its items come from the unfiltered list.
   const data = query.data ?? unfilteredData;
-  const isConclusive = query.data !== undefined || isConnectionError(query.error);
+  const canShowEmptyList = query.data !== undefined || isConnectionError(query.error);
   const items = useMemo(() => {
     const matches = listItems(data).filter((item) => !category || item.category === category);
-    return data && (isConclusive || matches.length > 0) ? matches : undefined;
-  }, [data, category, isConclusive]);
+    return data && (canShowEmptyList || matches.length > 0) ? matches : undefined;
+  }, [data, category, canShowEmptyList]);
 
   // An item has no final category before it is processed, so the filter must not stop its polling.
   useItemPolling(
@@ -46,11 +46,11 @@ export function useLibrary(category?: Category): ListResource<ItemSummary> {
   );
 
   const resource = useListResource(query, items);
-  function refresh(): void {
+  function refreshLibrary(): void {
     void shareQueue.flush();
     resource.refresh();
   }
-  return { ...resource, refresh };
+  return { ...resource, refresh: refreshLibrary };
 }
 
 export type ItemResource = Resource<Item> & {

@@ -11,14 +11,14 @@ async function renderAsk() {
     () => ({ ...useAsk(), usage: useUsage(), deleteItem: useDeleteItem(id) }),
     { api },
   );
-  return { ...app, ask: (text) => runAction(() => app.result.current.ask(text)) };
+  return { ...app, askQuestion: (text) => runAction(() => app.result.current.askQuestion(text)) };
 }
 
 test('shows the answer while it streams, then its sources', async () => {
-  const { api, result, ask } = await renderAsk();
+  const { api, result, askQuestion } = await renderAsk();
   const release = api.hold('answerAfterFirstToken');
 
-  await ask('lemon pasta');
+  await askQuestion('lemon pasta');
   expect(result.current.current).toMatchObject({
     status: 'streaming',
     answer: 'Ready',
@@ -34,45 +34,45 @@ test('shows the answer while it streams, then its sources', async () => {
 });
 
 test('ignores a second question while an answer streams', async () => {
-  const { api, ask } = await renderAsk();
+  const { api, askQuestion } = await renderAsk();
   api.hold('answerAfterFirstToken');
 
-  await ask('lemon pasta');
-  await ask('lemon pasta');
+  await askQuestion('lemon pasta');
+  await askQuestion('lemon pasta');
 
   expect(api.getRequests('POST /questions')).toHaveLength(1);
 });
 
 test('the history holds every question but the current one', async () => {
-  const { result, ask } = await renderAsk();
+  const { result, askQuestion } = await renderAsk();
 
-  await ask('lemon');
-  await ask('pasta');
+  await askQuestion('lemon');
+  await askQuestion('pasta');
 
   expect(result.current.history.data).toMatchObject([{ text: 'lemon' }]);
 });
 
 test('a refused question does not hide an earlier one with the same text', async () => {
-  const { api, result, ask } = await renderAsk();
-  await ask('lemon');
+  const { api, result, askQuestion } = await renderAsk();
+  await askQuestion('lemon');
   api.usage.question_count = 20;
 
-  await ask('lemon');
+  await askQuestion('lemon');
 
   expect(result.current.history.data).toMatchObject([{ text: 'lemon' }]);
 });
 
 test('an answer updates the usage', async () => {
-  const { result, ask } = await renderAsk();
-  await ask('lemon');
+  const { result, askQuestion } = await renderAsk();
+  await askQuestion('lemon');
   expect(result.current.usage.data.question_count).toBe(1);
 });
 
 test('reports the weekly limit', async () => {
-  const { api, result, ask } = await renderAsk();
+  const { api, result, askQuestion } = await renderAsk();
   api.usage.question_count = 20;
 
-  await ask('lemon');
+  await askQuestion('lemon');
 
   expect(result.current.current).toMatchObject({
     status: 'failed',
@@ -81,8 +81,8 @@ test('reports the weekly limit', async () => {
 });
 
 test('the current answer is withdrawn when its source is deleted', async () => {
-  const { result, ask } = await renderAsk();
-  await ask('lemon');
+  const { result, askQuestion } = await renderAsk();
+  await askQuestion('lemon');
 
   await runAction(() => result.current.deleteItem.mutateAsync());
 

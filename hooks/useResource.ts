@@ -4,7 +4,7 @@ import { useContext, useEffect, useEffectEvent, useState } from 'react';
 
 import { hasStatus, isConnectionError } from '../services/api/apiError';
 
-export type ResourceState<T> =
+type ResourceState<T> =
   | { status: 'ready'; data: T }
   | { status: 'loading' | 'offline' | 'notFound' | 'error'; data: undefined };
 

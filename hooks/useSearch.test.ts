@@ -16,46 +16,46 @@ async function renderSearch() {
     { api, initialProps: '' },
   );
 
-  async function type(text, pauseMs = DEBOUNCE_MS) {
+  async function typeText(text, pauseMs = DEBOUNCE_MS) {
     app.rerender(text);
     await advanceTime(pauseMs);
   }
-  return { ...app, type };
+  return { ...app, typeText };
 }
 
 test('sends one request for a burst of keystrokes', async () => {
-  const { api, result, type } = await renderSearch();
+  const { api, result, typeText } = await renderSearch();
 
-  await type('le', 50);
-  await type('lem', 50);
-  await type(' lemon ');
+  await typeText('le', 50);
+  await typeText('lem', 50);
+  await typeText(' lemon ');
 
   expect(api.getRequests('GET /search').map(({ query }) => query.q)).toEqual(['lemon']);
   expect(result.current.data).toMatchObject([{ item: { title: 'Lemon pasta' } }]);
 });
 
 test('is loading, not empty, until the first results arrive', async () => {
-  const { result, type } = await renderSearch();
-  await type('lemon', 50);
+  const { result, typeText } = await renderSearch();
+  await typeText('lemon', 50);
   expect(result.current).toMatchObject({ status: 'loading', isSearching: true });
 });
 
 test('aborts a request that a newer text replaces', async () => {
-  const { api, type } = await renderSearch();
+  const { api, typeText } = await renderSearch();
   api.hold('GET /search');
 
-  await type('lemon');
-  await type('lisbon');
+  await typeText('lemon');
+  await typeText('lisbon');
 
   expect(api.getRequests('GET /search').map(({ signal }) => signal.aborted)).toEqual([true, false]);
 });
 
 test('keeps the previous results while the next ones load', async () => {
-  const { api, result, type } = await renderSearch();
-  await type('lemon');
+  const { api, result, typeText } = await renderSearch();
+  await typeText('lemon');
   api.hold('GET /search');
 
-  await type('lisbon');
+  await typeText('lisbon');
 
   expect(result.current).toMatchObject({
     isSearching: true,
@@ -64,10 +64,10 @@ test('keeps the previous results while the next ones load', async () => {
 });
 
 test("searches the cached items' long texts when offline", async () => {
-  const { result, type } = await renderSearch();
+  const { result, typeText } = await renderSearch();
   await device.setOnline(false);
 
-  await type('parmesan');
+  await typeText('parmesan');
 
   expect(result.current).toMatchObject({
     isOffline: true,
@@ -76,10 +76,10 @@ test("searches the cached items' long texts when offline", async () => {
 });
 
 test('searches the cached items when the server is unreachable', async () => {
-  const { api, result, type } = await renderSearch();
+  const { api, result, typeText } = await renderSearch();
   api.fail('GET /search', 'network');
 
-  await type('lisbon');
+  await typeText('lisbon');
 
   expect(result.current).toMatchObject({ isOffline: true, data: [{ item: { title: 'Lisbon' } }] });
 });

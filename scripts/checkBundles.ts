@@ -47,8 +47,9 @@ function checkBundle(platform: string, modulePaths: string[]): void {
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'tuckaway-bundles-'));
 try {
   exportBundles(outputDirectory);
-  for (const platform of PLATFORMS)
+  for (const platform of PLATFORMS) {
     checkBundle(platform, readModulePaths(outputDirectory, platform));
+  }
 } finally {
   rmSync(outputDirectory, { recursive: true });
 }

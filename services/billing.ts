@@ -3,7 +3,6 @@ export type ProductId = 'monthly' | 'yearly';
 export interface Product {
   id: ProductId;
   price: number;
-  currencyCode: string;
   /** The price as the store formats it for the user's region. */
   displayPrice: string;
 }

@@ -117,16 +117,24 @@ describe('a queued share', () => {
     expect(result.current.pending).toEqual([]);
   });
 
-  test('waits for its own account across sign-outs', async () => {
+  test('is neither shown to another account nor sent by it', async () => {
     const { api, runtime, result } = await renderWithQueuedShare();
     await runAction(() => runtime.session.signOut());
     await device.setOnline(true);
 
     await runAction(() => runtime.session.signIn(api.addUser('Sam').id));
-    expect([result.current.pending, api.items]).toEqual([[], []]);
 
+    expect(result.current.pending).toEqual([]);
+    expect(api.items).toEqual([]);
+  });
+
+  test('is sent when its own account signs in again', async () => {
+    const { api, runtime } = await renderWithQueuedShare();
     await runAction(() => runtime.session.signOut());
+    await device.setOnline(true);
+
     await runAction(() => runtime.session.signIn(api.user.id));
+
     expect(api.items).toMatchObject([{ url: SOUP_URL, owner_id: api.user.id }]);
   });
 

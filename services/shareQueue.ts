@@ -5,18 +5,15 @@ import {
   findShare,
   putShare,
   removeShare,
-  selectDraftShares,
   selectPendingShares,
   usePendingSharesStore,
   type PendingShare,
 } from '../store/pendingShares';
 import { getAccountId } from '../store/session';
-import { parseSharedText } from '../utils/links';
 import type { ApiClient } from './api/apiClient';
 import { getErrorCode, hasStatus } from './api/apiError';
 import type { Item } from './api/types';
 import { storeSavedItem } from './cache/itemCache';
-import type { IncomingShare } from './shareReceiver';
 
 export interface SaveLinkInput {
   url: string;
@@ -34,26 +31,6 @@ export type SaveOutcome =
 
 /** Statuses with which the server refuses the link itself, so sending it again cannot help. */
 const REJECTION_STATUSES = [400, 413];
-
-/** Stores an incoming share as a draft, which the share sheet then shows. */
-export async function receiveShare({ text, title = null }: IncomingShare): Promise<void> {
-  const accountId = getAccountId();
-  const { urls, caption } = parseSharedText(text);
-  // The system delivers a share again when the process ended before it was acknowledged.
-  const sameDraft = selectDraftShares(usePendingSharesStore.getState().shares, accountId).find(
-    (draft) => draft.urls.join(' ') === urls.join(' '),
-  );
-
-  await putShare({
-    localId: sameDraft?.localId ?? randomUUID(),
-    status: 'draft',
-    accountId,
-    urls,
-    caption,
-    title,
-    createdAt: new Date().toISOString(),
-  });
-}
 
 /**
  * Sends saved links to the server. A share is on disk before it is sent and is removed only once
@@ -169,13 +146,9 @@ export class ShareQueue {
       });
       return { type: status === 201 ? 'saved' : 'duplicate', item: data, isFolderMissing: false };
     } catch (error) {
-      if (
-        getErrorCode(error) !== 'folder_not_found' ||
-        !folderId ||
-        share.accountId !== getAccountId()
-      )
-        throw error;
-      return { ...(await this.createItem({ ...share, folderId: null })), isFolderMissing: true };
+      const isFolderMissing = folderId !== null && getErrorCode(error) === 'folder_not_found';
+      if (!isFolderMissing || share.accountId !== getAccountId()) throw error;
+      return { ...(await this.createItem({ ...share, folderId: null })), isFolderMissing };
     }
   }
 

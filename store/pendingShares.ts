@@ -36,7 +36,7 @@ const storedShareSchema = z.discriminatedUnion('status', [draftShareSchema, pend
 export type DraftShare = z.infer<typeof draftShareSchema>;
 /** A share that the user has saved and that the server does not have yet. */
 export type PendingShare = z.infer<typeof pendingShareSchema>;
-export type StoredShare = DraftShare | PendingShare;
+type StoredShare = DraftShare | PendingShare;
 
 interface PendingSharesState {
   /** Oldest first. */

@@ -16,7 +16,7 @@ const SOURCE_DOMAINS: [Source, RegExp][] = [
   ['x', /(^|\.)(x|twitter)\.com$/],
 ];
 
-export interface SharedText {
+interface SharedText {
   urls: string[];
   caption: string | null;
 }

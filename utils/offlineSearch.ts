@@ -1,7 +1,7 @@
 import type { ItemSummary, SearchResult, Snippet, SnippetField } from '../services/api/types';
 
 /** A list entry, or a whole item when its details are cached. */
-export type SearchableItem = ItemSummary & Partial<Record<SnippetField, string | null>>;
+type SearchableItem = ItemSummary & Partial<Record<SnippetField, string | null>>;
 
 /** In the order in which a field is preferred for the snippet. */
 const FIELDS = ['title', 'summary', 'transcript', 'screen_text', 'caption', 'page_text'] as const;

@@ -35,7 +35,7 @@ function FolderNameForm({
   const [error, setError] = useState<string | null>(null);
   const [isSubmitting, setIsSubmitting] = useState(false);
 
-  function submit() {
+  function submitName() {
     const validationError = validateFolderName(name);
     setError(validationError);
     if (validationError || isSubmitting) return;
@@ -59,13 +59,13 @@ function FolderNameForm({
           setName(text);
           setError(null);
         }}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitName}
         enterKeyHint="done"
       />
       <DialogActions
         confirmLabel={confirmLabel}
         isLoading={isSubmitting}
-        onConfirm={submit}
+        onConfirm={submitName}
         onCancel={onClose}
       />
     </>

@@ -28,7 +28,7 @@ export function InvitePreviewCard({ code, preview, onOpenFolder }: InvitePreview
   // The code is complete, and the keyboard would cover the Join button.
   useEffect(() => Keyboard.dismiss(), []);
 
-  function join() {
+  function acceptInvite() {
     joinFolder.mutate(code, {
       onSuccess: (folder) => {
         playSuccessHaptic();
@@ -59,7 +59,7 @@ export function InvitePreviewCard({ code, preview, onOpenFolder }: InvitePreview
           You’ll see every save in it, and can add your own.
         </Text>
         {joinFolder.isError && <InlineError message={getErrorMessage(joinFolder.error)} />}
-        <Button label="Join" isLoading={joinFolder.isPending} onPress={join} />
+        <Button label="Join" isLoading={joinFolder.isPending} onPress={acceptInvite} />
       </>
     );
   }

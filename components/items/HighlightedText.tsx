@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { Text as NativeText } from 'react-native';
 
+import type { Snippet } from '../../services/api/types';
 import { fontFamilies, textColors } from '../ui/theme';
 
 const HIGHLIGHT_STYLE = { color: textColors.primary, fontFamily: fontFamilies.semibold };
@@ -8,7 +9,7 @@ const HIGHLIGHT_STYLE = { color: textColors.primary, fontFamily: fontFamilies.se
 interface HighlightedTextProps {
   text: string;
   /** Sorted, disjoint ranges in UTF-16 code units; `end` is exclusive. */
-  highlights: { start: number; end: number }[];
+  highlights: Snippet['highlights'];
 }
 
 /** Inline content for a `Text` parent, whose size the highlights inherit. */

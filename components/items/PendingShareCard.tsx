@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { useDiscardShare, useResendShare, type usePendingShares } from '../../hooks/useShares';
+import { useDiscardShare, useResendShare, type PendingShareState } from '../../hooks/useShares';
 import { formatUrl } from '../../utils/links';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -21,7 +21,7 @@ const STATUS_STYLES = {
 } as const;
 
 interface PendingShareCardProps {
-  share: ReturnType<typeof usePendingShares>[number];
+  share: PendingShareState;
 }
 
 export function PendingShareCard({ share }: PendingShareCardProps) {
@@ -41,7 +41,7 @@ export function PendingShareCard({ share }: PendingShareCardProps) {
     });
   }
 
-  function resend() {
+  function resendLink() {
     resendShare
       .mutateAsync(share.localId)
       .then(announceSave, (error) => showErrorToast('Couldn’t save the link', error));
@@ -68,7 +68,7 @@ export function PendingShareCard({ share }: PendingShareCardProps) {
             label="Send again"
             variant="secondary"
             isLoading={share.isSending}
-            onPress={resend}
+            onPress={resendLink}
             className="flex-1"
           />
           <Button

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import type { SearchResult } from '../../services/api/types';
+import type { SearchResult, Snippet, SnippetField } from '../../services/api/types';
 import { Divider, PressableCard } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -11,12 +11,7 @@ import { describeItem, ItemPreview } from './ItemPreview';
 import { TEXT_SECTIONS } from './textSections';
 import { useOpenItem } from './useOpenItem';
 
-type Snippet = NonNullable<SearchResult['snippet']>;
-
-const SNIPPET_ORIGINS: Record<
-  Exclude<Snippet['field'], 'title'>,
-  { label: string; icon: IconName }
-> = {
+const SNIPPET_ORIGINS: Record<Exclude<SnippetField, 'title'>, { label: string; icon: IconName }> = {
   summary: { label: 'Summary', icon: 'sparkles-outline' },
   transcript: { label: 'Said in video', icon: TEXT_SECTIONS.transcript.icon },
   screen_text: { label: 'On screen', icon: TEXT_SECTIONS.screen_text.icon },

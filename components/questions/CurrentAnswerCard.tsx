@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import type { CurrentQuestion } from '../../hooks/useQuestions';
+import type { CurrentQuestion } from '../../hooks/useCurrentQuestion';
 import { getErrorCode } from '../../services/api/apiError';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { Button } from '../ui/Button';

@@ -9,7 +9,6 @@ interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
   onConfirm: () => void;
 }
 
@@ -43,7 +42,6 @@ export function ConfirmationHost() {
       <DialogActions
         isDestructive
         confirmLabel={confirmation.confirmLabel}
-        cancelLabel={confirmation.cancelLabel}
         onCancel={closeConfirmation}
         onConfirm={() => {
           closeConfirmation();

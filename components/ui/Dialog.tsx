@@ -41,7 +41,6 @@ interface DialogActionsProps {
   confirmLabel: string;
   onConfirm: () => void;
   onCancel: () => void;
-  cancelLabel?: string;
   isDestructive?: boolean;
   isLoading?: boolean;
 }
@@ -50,13 +49,12 @@ export function DialogActions({
   confirmLabel,
   onConfirm,
   onCancel,
-  cancelLabel = 'Cancel',
   isDestructive = false,
   isLoading = false,
 }: DialogActionsProps) {
   return (
     <View className="mt-2 flex-row flex-wrap gap-3">
-      <Button label={cancelLabel} variant="secondary" onPress={onCancel} className="grow" />
+      <Button label="Cancel" variant="secondary" onPress={onCancel} className="grow" />
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}

@@ -21,7 +21,8 @@ export function Overlay({ children }: OverlayProps) {
 
   useEffect(() => {
     useOverlayStack.setState(({ ids }) => ({ ids: [...ids, id] }));
-    return () => useOverlayStack.setState(({ ids }) => ({ ids: ids.filter((it) => it !== id) }));
+    return () =>
+      useOverlayStack.setState(({ ids }) => ({ ids: ids.filter((otherId) => otherId !== id) }));
   }, [id]);
 
   return (

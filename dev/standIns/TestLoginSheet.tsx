@@ -42,7 +42,7 @@ function TestUserForm({ onSubmit }: { onSubmit: (name: string) => void }) {
   const [text, setText] = useState('');
   const name = text.trim();
 
-  function submit(): void {
+  function submitName(): void {
     if (name) onSubmit(name);
   }
 
@@ -53,12 +53,12 @@ function TestUserForm({ onSubmit }: { onSubmit: (name: string) => void }) {
         placeholder="Any name, to try shared folders"
         value={text}
         onChangeText={setText}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitName}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="go"
       />
-      <Button label="Sign in as test user" isDisabled={!name} onPress={submit} />
+      <Button label="Sign in as test user" isDisabled={!name} onPress={submitName} />
     </View>
   );
 }

@@ -2,8 +2,8 @@ import type { Billing, Product, Purchase } from '../../services/billing';
 import { getAccountId } from '../../store/session';
 
 const PRODUCTS: Product[] = [
-  { id: 'monthly', price: 4.99, currencyCode: 'USD', displayPrice: '$4.99' },
-  { id: 'yearly', price: 39.99, currencyCode: 'USD', displayPrice: '$39.99' },
+  { id: 'monthly', price: 4.99, displayPrice: '$4.99' },
+  { id: 'yearly', price: 39.99, displayPrice: '$39.99' },
 ];
 
 /** Completes every purchase at once, with a receipt that only the dev server accepts. */

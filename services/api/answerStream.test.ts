@@ -14,8 +14,8 @@ function startStream() {
     onToken: (token) => tokens.push(token),
   }).catch((error) => error);
 
-  const send = (text) => controller.enqueue(new TextEncoder().encode(text));
-  return { controller, fetch, tokens, outcome, send };
+  const sendChunk = (text) => controller.enqueue(new TextEncoder().encode(text));
+  return { controller, fetch, tokens, outcome, sendChunk };
 }
 
 test('reads events whose chunks end inside a character', async () => {
@@ -30,19 +30,19 @@ test('reads events whose chunks end inside a character', async () => {
 });
 
 test('an answer may outlast the timeout while chunks keep arriving', async () => {
-  const { outcome, send } = startStream();
+  const { outcome, sendChunk } = startStream();
 
   for (const event of [formatTokenEvent('one'), formatTokenEvent('two'), SOURCES_EVENT]) {
     await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS - 1);
-    send(event);
+    sendChunk(event);
   }
 
   expect(await outcome).toEqual(['a']);
 });
 
 test('an idle stream times out and is aborted', async () => {
-  const { fetch, outcome, send } = startStream();
-  send(formatTokenEvent('one'));
+  const { fetch, outcome, sendChunk } = startStream();
+  sendChunk(formatTokenEvent('one'));
 
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
 
@@ -51,14 +51,14 @@ test('an idle stream times out and is aborted', async () => {
 });
 
 test('an error event rejects with its code', async () => {
-  const { outcome, send } = startStream();
-  send('event: error\ndata: {"error":{"code":"internal_error","message":"failed"}}\n\n');
+  const { outcome, sendChunk } = startStream();
+  sendChunk('event: error\ndata: {"error":{"code":"internal_error","message":"failed"}}\n\n');
   expect(await outcome).toMatchObject({ code: 'internal_error' });
 });
 
 test('a stream that ends before its sources is a network error', async () => {
-  const { controller, outcome, send } = startStream();
-  send(formatTokenEvent('one'));
+  const { controller, outcome, sendChunk } = startStream();
+  sendChunk(formatTokenEvent('one'));
   controller.close();
   expect(await outcome).toMatchObject({ code: 'network' });
 });

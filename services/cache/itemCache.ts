@@ -5,7 +5,7 @@ import { invalidateFamilies } from './queryClient';
 import { queryKeys } from './queryKeys';
 
 /** The pages of a Library or folder list. */
-export type ItemPages = InfiniteData<{ items: ItemSummary[] }>;
+type ItemPages = InfiniteData<{ items: ItemSummary[] }>;
 
 export function listItems(data: ItemPages | undefined): ItemSummary[] {
   return data?.pages.flatMap((page) => page.items) ?? [];

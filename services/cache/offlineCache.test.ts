@@ -6,7 +6,7 @@ import { advanceTime, renderAppHook, runAction, startApp } from '../../dev/testi
 import { useFolder, useFolderItems, useFolders } from '../../hooks/useFolders';
 import { useItem, useLibrary } from '../../hooks/useItems';
 import { usePendingSharesStore } from '../../store/pendingShares';
-import { receiveShare } from '../shareQueue';
+import { receiveShare } from '../receiveShare';
 import { MAX_CACHE_BYTES, MAX_ENTRY_BYTES, WRITE_DELAY_MS } from './offlineCache';
 import { PREFETCHED_ITEM_COUNT } from './prefetch';
 import { queryKeys } from './queryKeys';
@@ -153,7 +153,7 @@ test('signing out empties the cache in memory and on disk', async () => {
   expect(await listCacheKeys()).toEqual([]);
 });
 
-test('the least recently fetched items give way at the size limit', async () => {
+test('the least recently fetched items are evicted at the size limit', async () => {
   const { api, runtime } = await startApp();
   const items = Array.from({ length: 25 }, () => api.addItem({ page_text: '面'.repeat(60_000) }));
 

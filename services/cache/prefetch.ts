@@ -46,8 +46,9 @@ async function prefetchRecentItems(api: ApiClient, queryClient: QueryClient, sig
     const query = createItemQuery(api, summary.id);
     const item = queryClient.getQueryData(query.queryKey);
     const isCurrent = item?.status === summary.status && item.processed_at === summary.processed_at;
-    if (!isCurrent && !isInProgress(summary) && !signal.aborted)
+    if (!isCurrent && !isInProgress(summary) && !signal.aborted) {
       await queryClient.fetchQuery(query);
+    }
   }
 }
 

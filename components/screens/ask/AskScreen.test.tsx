@@ -90,10 +90,17 @@ describe('with a ready item', () => {
     expect(await screen.findByText('Spaghetti with zest. [1]')).toBeOnTheScreen();
   });
 
-  test('offers a search when it finds no answer', async () => {
+  test('says when it finds no answer', async () => {
+    await openAsk();
+
+    await askQuestion('zeppelin');
+
+    expect(await screen.findByText("I couldn't find that in your saves")).toBeOnTheScreen();
+  });
+
+  test('searches the library for a question without an answer', async () => {
     await openAsk();
     await askQuestion('zeppelin');
-    expect(await screen.findByText("I couldn't find that in your saves")).toBeOnTheScreen();
 
     await pressButton('Search your library instead');
 

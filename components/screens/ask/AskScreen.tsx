@@ -32,7 +32,7 @@ function getDisabledReason(isOnline: boolean, readyItemCount: number | undefined
 }
 
 export function AskScreen({ navigation }: TabScreenProps<'Ask'>) {
-  const { ask, current, clear, history, readyItemCount } = useAsk();
+  const { current, askQuestion, clearQuestion, history, readyItemCount } = useAsk();
   const [expandedId, setExpandedId] = useState<string | null>(null);
   const remainingCount = countRemainingQuestions(useUsage().data);
   const isOnline = useIsOnline();
@@ -42,7 +42,7 @@ export function AskScreen({ navigation }: TabScreenProps<'Ask'>) {
 
   function submitQuestion(text: string) {
     Keyboard.dismiss();
-    ask(text);
+    askQuestion(text);
   }
 
   function renderEmptyHistory() {
@@ -120,8 +120,8 @@ export function AskScreen({ navigation }: TabScreenProps<'Ask'>) {
             {current && !(isLimitReached && current.status === 'failed') && (
               <CurrentAnswerCard
                 question={current}
-                onRetry={() => ask(current.text)}
-                onDismiss={clear}
+                onRetry={() => askQuestion(current.text)}
+                onDismiss={clearQuestion}
               />
             )}
             {!current && canAsk && history.status === 'ready' && (

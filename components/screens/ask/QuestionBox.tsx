@@ -29,7 +29,7 @@ export function QuestionBox({
   const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
 
-  function submit() {
+  function submitQuestion() {
     if (isDisabled || isAnswering) return;
     const validationError = validateQuestion(text);
     setError(validationError);
@@ -49,7 +49,7 @@ export function QuestionBox({
           setText(newText);
           setError(null);
         }}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitQuestion}
         blurOnSubmit
         enterKeyHint="send"
         maxLength={MAX_QUESTION_LENGTH}
@@ -76,7 +76,7 @@ export function QuestionBox({
           icon="sparkles"
           isLoading={isAnswering}
           isDisabled={isDisabled}
-          onPress={submit}
+          onPress={submitQuestion}
         />
       </View>
     </Card>

@@ -46,7 +46,7 @@ export function FolderDetailScreen({ navigation, route }: StackScreenProps<'Fold
 
   const isOwner = isFolderOwner(folder, profile);
 
-  function refresh() {
+  function refreshFolder() {
     folderResource.refresh();
     items.refresh();
   }
@@ -59,7 +59,7 @@ export function FolderDetailScreen({ navigation, route }: StackScreenProps<'Fold
         actions={<FolderMenu folder={folder} isOwner={isOwner} />}
       />
       <List
-        source={{ ...items, refresh }}
+        source={{ ...items, refresh: refreshFolder }}
         data={items.data}
         renderItem={({ item }) => <FolderItemCard folder={folder} item={item} />}
         keyExtractor={(item) => item.id}

@@ -20,7 +20,7 @@ export function InviteSheet({ folder, onClose }: InviteSheetProps) {
   const { invite_code: code, invite_url: url } = folder;
   if (!code || !url) return null;
 
-  function share() {
+  function openShareSheet() {
     shareInvite(folder).catch(() =>
       showToast('danger', 'Couldn’t share the invite', 'Copy the link and send it instead.'),
     );
@@ -47,12 +47,12 @@ export function InviteSheet({ folder, onClose }: InviteSheetProps) {
         <Text variant="caption" tone="tertiary">
           Invite code
         </Text>
-        <Text selectable testID="invite-code" variant="code" numberOfLines={1} adjustsFontSizeToFit>
+        <Text selectable variant="code" numberOfLines={1} adjustsFontSizeToFit>
           {code}
         </Text>
       </View>
       <View className="gap-2">
-        <Button label="Share invite" icon="share-outline" onPress={share} />
+        <Button label="Share invite" icon="share-outline" onPress={openShareSheet} />
         <View className="flex-row flex-wrap gap-2">
           <Button
             isCompact

@@ -16,7 +16,7 @@ export function ReprocessButton({ itemId, label, variant = 'secondary' }: Reproc
   const navigation = useNavigation();
   const retryItem = useRetryItem(itemId);
 
-  function retry() {
+  function reprocessItem() {
     retryItem.mutateAsync().then(
       () => showToast('success', 'Processing again'),
       (error) => showErrorToast('Couldn’t process it again', error),
@@ -31,7 +31,7 @@ export function ReprocessButton({ itemId, label, variant = 'secondary' }: Reproc
         icon="refresh"
         variant={variant}
         isLoading={retryItem.isPending}
-        onPress={retry}
+        onPress={reprocessItem}
       />
       {getErrorCode(retryItem.error) === 'save_limit_reached' && (
         <Button isCompact label="Upgrade" onPress={() => navigation.navigate('Plan')} />

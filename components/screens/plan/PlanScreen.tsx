@@ -11,7 +11,7 @@ import { ScrollContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
 import { hues } from '../../ui/theme';
 import { useIsShortWindow } from '../../ui/useIsShortWindow';
-import { formatEntitlement } from './formatEntitlement';
+import { formatEntitlement } from './planText';
 import { PurchaseForm } from './PurchaseForm';
 import { useRestoreAction } from './useRestoreAction';
 
@@ -38,7 +38,7 @@ const BENEFITS: Feature[] = [
 
 export function PlanScreen({ navigation }: StackScreenProps<'Plan'>) {
   const { data: entitlement } = useEntitlement();
-  const { restore, isRestoring } = useRestoreAction();
+  const { restorePurchases, isRestoring } = useRestoreAction();
   const isShortWindow = useIsShortWindow();
 
   return (
@@ -72,7 +72,7 @@ export function PlanScreen({ navigation }: StackScreenProps<'Plan'>) {
               label="Restore purchases"
               variant="text"
               isLoading={isRestoring}
-              onPress={restore}
+              onPress={restorePurchases}
             />
           </>
         )}

@@ -6,7 +6,7 @@ import { Chip } from '../../ui/Chip';
 import { SelectionMark } from '../../ui/SelectionMark';
 import { Text } from '../../ui/Text';
 import { textColors } from '../../ui/theme';
-import { PRODUCT_LABELS } from './formatEntitlement';
+import { PRODUCT_LABELS } from './planText';
 
 interface ProductCardProps {
   product: Product;

@@ -47,7 +47,7 @@ export function PurchaseForm() {
     );
   }
 
-  function subscribe(productId: ProductId) {
+  function purchaseProduct(productId: ProductId) {
     purchase.mutate(productId, {
       onSuccess: (outcome) => outcome === 'purchased' && playSuccessHaptic(),
     });
@@ -76,7 +76,7 @@ export function PurchaseForm() {
         <Button
           label="Subscribe"
           isLoading={purchase.isPending}
-          onPress={() => subscribe(selectedProduct.id)}
+          onPress={() => purchaseProduct(selectedProduct.id)}
         />
         <Text variant="caption" tone="secondary" className="text-center">
           Renews automatically. Cancel any time in your app store.

@@ -3,10 +3,10 @@ import { showErrorToast, showToast } from '../../ui/toasts';
 
 /** Restores purchases and reports the outcome in a toast. */
 export function useRestoreAction() {
-  const restorePurchases = useRestorePurchases();
+  const restoreMutation = useRestorePurchases();
 
-  function restore(): void {
-    restorePurchases.mutateAsync().then(
+  function restorePurchases(): void {
+    restoreMutation.mutateAsync().then(
       (outcome) =>
         outcome === 'restored'
           ? showToast('success', 'Purchases restored')
@@ -15,5 +15,5 @@ export function useRestoreAction() {
     );
   }
 
-  return { restore, isRestoring: restorePurchases.isPending };
+  return { restorePurchases, isRestoring: restoreMutation.isPending };
 }

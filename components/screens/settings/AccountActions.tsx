@@ -27,7 +27,7 @@ export function AccountActions() {
   const profile = useProfile();
   const { data: folders = [] } = useFolders();
   const { data: entitlement } = useEntitlement();
-  const { restore, isRestoring } = useRestoreAction();
+  const { restorePurchases, isRestoring } = useRestoreAction();
   const exportAccount = useExportAccount();
   const signOut = useSignOut();
   const deleteAccount = useDeleteAccount();
@@ -60,7 +60,7 @@ export function AccountActions() {
         label="Restore purchases"
         icon="refresh"
         isLoading={isRestoring}
-        onPress={restore}
+        onPress={restorePurchases}
       />
       <Divider />
       <OptionRow

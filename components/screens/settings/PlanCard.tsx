@@ -10,7 +10,7 @@ import { OptionRow } from '../../ui/OptionRow';
 import { ResourceFallback } from '../../ui/ResourceFallback';
 import { TextCardSkeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
-import { formatEntitlement } from '../plan/formatEntitlement';
+import { formatEntitlement } from '../plan/planText';
 import { UsageBar } from './UsageBar';
 
 export function PlanCard() {

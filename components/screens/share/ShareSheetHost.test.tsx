@@ -24,12 +24,25 @@ describe('incoming share', () => {
     return app;
   }
 
-  test('previews the domain and the caption, with no folder selected', async () => {
+  async function savePastLimit() {
+    api.usage.save_count = 10;
+    await receiveShare(SOUP_URL);
+    await pressButton('Save');
+  }
+
+  test('previews the domain and the caption', async () => {
     await receiveShare(`A warming soup ${SOUP_URL}`);
 
     expect(await screen.findByText('blog.example')).toBeOnTheScreen();
     expect(screen.getByText('A warming soup')).toBeOnTheScreen();
-    expect(screen.getByRole('radio', { name: 'No folder' })).toBeChecked();
+  });
+
+  test('selects no folder by default', async () => {
+    api.addFolder({ name: 'Dinners' });
+
+    await receiveShare(SOUP_URL);
+
+    expect(await screen.findByRole('radio', { name: 'No folder' })).toBeChecked();
   });
 
   test('saves in one tap and closes', async () => {
@@ -80,21 +93,30 @@ describe('incoming share', () => {
     expect(await screen.findByRole('heading', { name: 'Tomato soup' })).toBeOnTheScreen();
   });
 
-  test('leads from the weekly limit to Plan', async () => {
-    api.usage.save_count = 10;
-    await receiveShare(SOUP_URL);
+  test('says when the weekly limit is reached', async () => {
+    await savePastLimit();
 
-    await pressButton('Save');
     expect(await screen.findByText('Weekly save limit reached')).toBeOnTheScreen();
+  });
+
+  test('leads from the weekly limit to Plan', async () => {
+    await savePastLimit();
+
     await pressButton('Upgrade');
 
     expect(await screen.findByRole('heading', { name: 'Plan' })).toBeOnTheScreen();
   });
 
-  test('keeps a link past the limit in Library until it is discarded', async () => {
-    api.usage.save_count = 10;
-    await receiveShare(SOUP_URL);
-    await pressButton('Save');
+  test('keeps a link past the limit in Library', async () => {
+    await savePastLimit();
+
+    await pressButton('Not now');
+
+    expect(screen.getByRole('button', { name: 'Send again' })).toBeOnTheScreen();
+  });
+
+  test('discards a waiting link after confirmation', async () => {
+    await savePastLimit();
     await pressButton('Not now');
 
     await pressButton('Discard blog.example/soup');

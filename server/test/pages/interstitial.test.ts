@@ -45,6 +45,11 @@ describe('consent notice', () => {
     expect(extractFields('', body).pageText).toBe(ARTICLE_TEXT);
   });
 
+  test('is not inferred from 5,000 accept buttons that share a parent', () => {
+    const rows = '<p>An invitation to the harbour.</p><button>Accept</button>'.repeat(5000);
+    expect(extractPage('', `<div>${rows}</div>`).status).toBe('content');
+  });
+
   test('with a title of its own is not stored as metadata', () => {
     const head =
       buildTitle('Before you continue') + buildMeta({ 'og:title': 'Before you continue' });

@@ -35,6 +35,11 @@ describe('oversized input', () => {
     ['a 15 MB data URI', () => buildDataUriPage(15 * MEGABYTE)],
     ['a 15 MB script', () => `<script>${'a<b;'.repeat(3.75 * MEGABYTE)}</script>${ARTICLE_HTML}`],
     ['400,000 class names', () => `<div class="${'a '.repeat(400_000)}">${ARTICLE_HTML}`],
+    [
+      '3 MB of malformed JSON-LD',
+      () =>
+        `<script type="application/ld+json">{"text":"${'Say "hi" now. '.repeat(220_000)}"}</script>${ARTICLE_HTML}`,
+    ],
     ['1,000 nested elements', () => '<div>'.repeat(1000) + ARTICLE_HTML],
     ['100,000 nested elements', () => ARTICLE_HTML + '<div>'.repeat(100_000)],
   ])('an article with %s is read', async (_name, buildPage) => {

@@ -8,6 +8,8 @@ export type Entity = Record<string, unknown>;
 
 const MAX_JSON_DEPTH = 12;
 const MAX_JSON_LD_LENGTH = 4_000_000;
+/** jsonrepair's time grows with the square of the length when quotation marks are unescaped. */
+const MAX_REPAIRED_JSON_LENGTH = 200_000;
 const MICRODATA_ATTRIBUTES = ['content', 'datetime'];
 
 export function isEntity(value: unknown): value is Entity {
@@ -41,19 +43,24 @@ export function getText(value: unknown): string | undefined {
   return listLines(listValues(value)[0]).join(' ') || undefined;
 }
 
+function parseRepairedJson(json: string): unknown {
+  try {
+    return JSON.parse(jsonrepair(json));
+  } catch {
+    return undefined;
+  }
+}
+
 /** Published JSON-LD often has raw line feeds, trailing commas, a semicolon or a comment wrapper. */
 function parseLenientJson(source: string): unknown {
   const text = source.replace(/<!\[CDATA\[|\]\]>/g, '');
   const endIndex = Math.max(text.lastIndexOf('}'), text.lastIndexOf(']')) + 1;
   const json = text.slice(text.search(/[[{]/), endIndex || undefined);
-  for (const repairJson of [String, jsonrepair]) {
-    try {
-      return JSON.parse(repairJson(json));
-    } catch {
-      continue;
-    }
+  try {
+    return JSON.parse(json);
+  } catch {
+    return json.length <= MAX_REPAIRED_JSON_LENGTH ? parseRepairedJson(json) : undefined;
   }
-  return undefined;
 }
 
 function collectEntities(value: unknown, depth = 0): Entity[] {

@@ -1,22 +1,25 @@
+import { listItemsWithText } from '../search/itemTextQueries.js';
 import { parseQuery } from '../search/parseQuery.js';
 import { retrieveItems, type RetrievalServices } from '../search/retrieveItems.js';
-import { listItemsWithText, listNewestItemIds } from '../search/searchQueries.js';
-import { NOT_FOUND_TEXT, type Answer, type Passage } from './answers.js';
+import { listNewestItemIds } from '../search/searchQueries.js';
+import { formatTitle, type Answer, type Passage } from './answers.js';
 import { findAnswerType } from './answerTypes.js';
 import { classifyQuestion } from './classifyQuestion.js';
+import { correctWording } from './correctWording.js';
+import { relaxRetrieval } from './relaxRetrieval.js';
 import {
   RETRIEVED_ITEM_COUNT,
   selectListedItemIds,
   selectSources,
   type SupportedSource,
 } from './selectSources.js';
-import { formatTitle, writePassage, type PassageRequest } from './writePassage.js';
+import { writePassage, type PassageRequest } from './writePassage.js';
 
 const MAX_QUOTED_WORD_COUNT = 70;
 
 const QUOTATION_PATTERN = /[“"][^”"]+[”"]/g;
 
-const NOT_FOUND: Answer = { introduction: NOT_FOUND_TEXT, passages: [] };
+const NOT_FOUND: Answer = { introduction: "I couldn't find that in your saves", passages: [] };
 
 function quoteSources(
   sources: SupportedSource[],
@@ -43,10 +46,11 @@ function quoteSources(
 export async function answerQuestion(
   services: RetrievalServices,
   userId: string,
-  question: string,
+  text: string,
 ): Promise<Answer> {
   const { pool } = services;
   const scope = { userId, isReadyOnly: true };
+  const question = await correctWording(pool, scope, text);
   const query = parseQuery(question);
   // The words of a quoted title, such as “How to…”, are not the wording of the question.
   const wording = parseQuery(question.replace(QUOTATION_PATTERN, ' that ')).words.join(' ');
@@ -72,12 +76,12 @@ export async function answerQuestion(
     return listSaves("Here's what I found in your saves:", listedItemIds);
 
   const isDetail = kind === 'detail' || kind === 'method';
-  const sources = await selectSources(pool, userId, retrieval, { question, isDetail });
-  const passages = quoteSources(sources, {
-    kind,
-    terms: retrieval.terms,
-    answerType: findAnswerType(wording),
-    focusWord: /^(?:what|which) (\w+)/.exec(wording)?.[1],
-  });
-  return passages.length > 0 ? { introduction: null, passages } : NOT_FOUND;
+  const answerType = findAnswerType(wording);
+  const focusWord = /^(?:what|which) (\w+)/.exec(wording)?.[1];
+  for await (const attempt of relaxRetrieval(pool, retrieval)) {
+    const sources = await selectSources(pool, userId, attempt, { question, isDetail });
+    const passages = quoteSources(sources, { kind, terms: attempt.terms, answerType, focusWord });
+    if (passages.length > 0) return { introduction: null, passages };
+  }
+  return NOT_FOUND;
 }

@@ -17,6 +17,12 @@ const MONTH = String.raw`January|February|March|April|May|June|July|August|Septe
 /** A house number and a capitalized street name. */
 const ADDRESS_PATTERN = /\b\d{1,4}[a-z]? (?:\p{Lu}\S* (?:\d+\w\w )?){1,3}\p{Lu}\p{Ll}/u;
 
+/** The words after "how" that the patterns below recognize. */
+export const MEASURE_WORDS =
+  'long often many much expensive heavy hot warm cold old far big large tall high wide deep fast'.split(
+    ' ',
+  );
+
 /** Matched in order against the question's folded words. */
 const ANSWER_TYPES: AnswerType[] = [
   {

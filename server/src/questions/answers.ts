@@ -1,4 +1,6 @@
-export const NOT_FOUND_TEXT = "I couldn't find that in your saves";
+import { limitWords } from '../search/language/sentences.js';
+
+const MAX_TITLE_WORD_COUNT = 16;
 
 /** The part of an answer that quotes one item. */
 export interface Passage {
@@ -10,6 +12,10 @@ export interface Answer {
   /** Words that precede the passages and quote no item. */
   introduction: string | null;
   passages: Passage[];
+}
+
+export function formatTitle({ title }: { title: string }): string {
+  return limitWords(title, MAX_TITLE_WORD_COUNT);
 }
 
 /** Joins an answer's parts, and ends the first line of the nth passage with the citation `[n]`. */

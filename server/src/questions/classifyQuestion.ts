@@ -49,7 +49,6 @@ const KIND_PATTERNS: [QuestionKind, RegExp][] = [
       String.raw`^(?:what are |show me |show )?(?:my )?(?:\w+ ){0,2}${SAVE_NOUNS}(?: (?:about|with|in|for|on|today|tonight)\b|$)`,
     ),
   ],
-
   ['saves', new RegExp(String.raw`^(?:which|what) (?:of my )?(?:\w+ )?${SAVE_NOUNS}\b`)],
   [
     'recipe',

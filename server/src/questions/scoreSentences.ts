@@ -1,9 +1,9 @@
-import { matchesTerm, type QueryTerm } from '../search/parseQuery.js';
+import { getIntendedWord, matchesTerm, type QueryTerm } from '../search/parseQuery.js';
 import { computeIdf } from '../search/scoreText.js';
 import type { AnswerType } from './answerTypes.js';
 import type { Sentence, Source } from './sources.js';
 
-/** What a term earns by where it stands. Another form can be another word: `bake`, `baking soda`. */
+/** A term's weight by its position. Another form can be another word: `bake`, `baking soda`. */
 const PROXIMITY = {
   sameWord: 1,
   otherForm: 0.85,
@@ -17,7 +17,7 @@ const HEADING_DECAY = 0.75;
 const TITLE_TERM_WEIGHT = 0.2;
 /** Lets the factors decide among sentences that have no term. */
 const BASE_SCORE = 0.15;
-const FACTORS = { hasExactType: 1.5, lacksType: 0.7, isStep: 1.2, isRough: 0.5 };
+const FACTORS = { hasExactType: 1.5, lacksType: 0.7, isStep: 1.2, isLowAccuracy: 0.5 };
 
 export interface ScoredSentence {
   sentence: Sentence;
@@ -31,7 +31,7 @@ export function measureProximity(sentence: Sentence, term: QueryTerm): number {
   const headingProximity = matchesTerm(term, headingLexemes)
     ? PROXIMITY.heading * HEADING_DECAY ** headingDistance
     : 0;
-  if (words.has(term.replacement ?? term.word)) return PROXIMITY.sameWord;
+  if (words.has(getIntendedWord(term))) return PROXIMITY.sameWord;
   if (matchesTerm(term, lexemes)) return PROXIMITY.otherForm;
   if (previous && matchesTerm(term, previous.lexemes))
     return Math.max(PROXIMITY.previous, headingProximity);
@@ -76,7 +76,7 @@ export function scoreSentences(
       }
       score *= getTypeFactor(sentence, answerType);
       if (sentence.isStep) score *= FACTORS.isStep;
-      if (sentence.isRough) score *= FACTORS.isRough;
+      if (sentence.isLowAccuracy) score *= FACTORS.isLowAccuracy;
       return { sentence, score, hasDetailTerm };
     })
     .filter(({ score }) => score > 0)

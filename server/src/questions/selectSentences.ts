@@ -37,14 +37,14 @@ export function selectSentences(
 ): string[] {
   const [best, ...others] = scoreSentences(source, terms, answerType);
   if (!best) return [];
-  const { text, previous, next, isRough } = best.sentence;
+  const { text, previous, next, isLowAccuracy } = best.sentence;
   const hasFact = answerType?.isReliable || answerType?.exactPattern?.test(text);
 
   const chosen = [best.sentence];
   const canAdd = (sentence: Sentence) =>
     chosen.length < MAX_SENTENCE_COUNT &&
     countWords([...chosen, sentence].map((entry) => entry.text).join(' ')) <= maxWordCount &&
-    (isRough || !sentence.isRough) &&
+    (isLowAccuracy || !sentence.isLowAccuracy) &&
     !isRedundant(sentence, chosen);
   if (!hasFact && previous && REFERENCE_PATTERN.test(text) && canAdd(previous))
     chosen.unshift(previous);

@@ -3,7 +3,7 @@ import { listWords } from '../search/language/tokenize.js';
 import type { QueryTerm } from '../search/parseQuery.js';
 import type { RankedItem } from '../search/rankCandidates.js';
 import type { Retrieval } from '../search/retrieveItems.js';
-import { listItemsWithText } from '../search/searchQueries.js';
+import { listItemsWithText } from '../search/itemTextQueries.js';
 import { measureConcentration, measureItemSupport } from './measureSupport.js';
 import { createSource, type Source } from './sources.js';
 
@@ -42,7 +42,7 @@ function findNames(question: string): Set<string> {
   return new Set(capitalizedWords.flatMap(listWords));
 }
 
-function rateItems({ terms, items }: Retrieval, question: string): SupportedItem[] {
+function addSupport({ terms, items }: Retrieval, question: string): SupportedItem[] {
   const names = findNames(question);
   return items
     .slice(0, RETRIEVED_ITEM_COUNT)
@@ -51,7 +51,7 @@ function rateItems({ terms, items }: Retrieval, question: string): SupportedItem
 
 /** Returns the ids of the items that match a question such as "which workouts did I save". */
 export function selectListedItemIds(retrieval: Retrieval, question: string): string[] {
-  const items = rateItems(retrieval, question).filter(
+  const items = addSupport(retrieval, question).filter(
     ({ support }) => support >= MIN_NAMING_SUPPORT,
   );
   const bestCoverage = Math.max(...items.map(({ coverage }) => coverage));
@@ -67,7 +67,7 @@ export async function selectSources(
   retrieval: Retrieval,
   { question, isDetail }: { question: string; isDetail: boolean },
 ): Promise<SupportedSource[]> {
-  const candidates = rateItems(retrieval, question)
+  const candidates = addSupport(retrieval, question)
     .filter(({ support }) => support >= (isDetail ? MIN_DETAIL_SUPPORT : MIN_NAMING_SUPPORT))
     .filter(
       ({ support, matchedTerms }) => matchedTerms.length > 1 || support >= MIN_SINGLE_TERM_SUPPORT,

@@ -1,7 +1,7 @@
 import { cleanLines, listContentSentences } from '../search/language/prose.js';
 import { countWords, isTerminated, limitWords, splitLines } from '../search/language/sentences.js';
 import { collectLexemes, toLexeme, tokenizeWithVariants } from '../search/language/tokenize.js';
-import type { ItemWithText } from '../search/searchQueries.js';
+import type { ItemWithText } from '../search/itemTextQueries.js';
 
 /** Longer sentences, and speech without punctuation, are quoted in overlapping windows. */
 const MAX_SENTENCE_WORD_COUNT = 70;
@@ -33,7 +33,7 @@ export interface Sentence {
   next?: Sentence;
   isStep: boolean;
   /** From the less accurate speech engine. */
-  isRough: boolean;
+  isLowAccuracy: boolean;
 }
 
 /** An item with its text split into quotable sentences. */
@@ -67,7 +67,7 @@ function createSentence(text: string, field: Field): Sentence {
     headingLexemes: new Set(),
     headingDistance: 0,
     isStep: false,
-    isRough: false,
+    isLowAccuracy: false,
   };
 }
 
@@ -87,7 +87,8 @@ function isHeading(line: string, nextLine = ''): boolean {
 function listFieldSentences(item: ItemWithText, field: Field): Sentence[] {
   const lines = splitLines(item[field] ?? '');
   const isPage = field === 'page_text';
-  const isRough = field === 'transcript' && item.processing_notice === 'low_accuracy_transcript';
+  const isLowAccuracy =
+    field === 'transcript' && item.processing_notice === 'low_accuracy_transcript';
   const sentences: Sentence[] = [];
   let headingLexemes = new Set<string>();
   let sectionStart = 0;
@@ -110,7 +111,7 @@ function listFieldSentences(item: ItemWithText, field: Field): Sentence[] {
         headingDistance: sentences.length - sectionStart,
         previous,
         isStep,
-        isRough,
+        isLowAccuracy,
       };
       if (previous) previous.next = sentence;
       sentences.push(sentence);

@@ -1,16 +1,21 @@
 import type { Category } from '../items/itemEnums.js';
-import { parseLists } from '../search/language/lists.js';
-import { countWords, limitWords, toSentence } from '../search/language/sentences.js';
+import { takeLeadingTexts, toSentence } from '../search/language/sentences.js';
 import { collectLexemes } from '../search/language/tokenize.js';
-import { createTerm, IMPORTANCE, matchesTerm, type QueryTerm } from '../search/parseQuery.js';
+import {
+  createTerm,
+  IMPORTANCE,
+  isSpecificTerm,
+  matchesTerm,
+  type QueryTerm,
+} from '../search/parseQuery.js';
+import { formatTitle } from './answers.js';
 import type { QuestionKind } from './classifyQuestion.js';
 import { mentionsTerm } from './scoreSentences.js';
 import { selectSentences, type SentenceRequest } from './selectSentences.js';
 import type { SupportedSource } from './selectSources.js';
 import type { Source } from './sources.js';
+import { writeLists } from './writeLists.js';
 
-const MAX_LIST_LENGTH = 30;
-const MAX_TITLE_WORD_COUNT = 16;
 /** Below this support, the answer does not claim that the item is the one in question. */
 const CERTAIN_SUPPORT = 0.75;
 
@@ -26,10 +31,6 @@ export interface PassageRequest extends SentenceRequest {
   isFirst: boolean;
 }
 
-export function formatTitle({ title }: { title: string }): string {
-  return limitWords(title, MAX_TITLE_WORD_COUNT);
-}
-
 /** Returns the specific terms that the item's sentences have and `lexemes` lacks. */
 function findDetailTerms(
   { sentences }: Source,
@@ -38,8 +39,7 @@ function findDetailTerms(
 ): QueryTerm[] {
   return terms.filter(
     (term) =>
-      term.importance > IMPORTANCE.generic &&
-      !term.category &&
+      isSpecificTerm(term) &&
       !matchesTerm(term, lexemes) &&
       sentences.some((sentence) => mentionsTerm(sentence, term)),
   );
@@ -80,45 +80,12 @@ function writeOverview(source: SupportedSource, { terms, isFirst }: PassageReque
     .join(' ');
 }
 
-function formatList(heading: string, lines: string[]): string {
-  if (lines.length === 0) return '';
-  const omittedCount = lines.length - MAX_LIST_LENGTH;
-  const ending = omittedCount > 0 ? [`…and ${omittedCount} more in the save.`] : [];
-  return [heading, ...lines.slice(0, MAX_LIST_LENGTH), ...ending].join('\n');
-}
-
-/** Takes each list from the field that has the longest. */
-function writeLists(source: Source, names: ('ingredients' | 'steps')[]): string {
-  const fieldLists = [source.page_text, source.caption, source.screen_text].map((text) =>
-    parseLists(text ?? ''),
-  );
-  const title = `“${formatTitle(source)}”`;
-  const sections = names.map((name) => {
-    const [entries = []] = fieldLists
-      .map((lists) => lists[name])
-      .sort((first, second) => second.length - first.length);
-    return name === 'steps'
-      ? formatList(
-          `Steps for ${title}`,
-          entries.map((step, index) => `${index + 1}. ${step}`),
-        )
-      : formatList(
-          `What you need for ${title}`,
-          entries.map((line) => (line.endsWith(':') ? line : `- ${line}`)),
-        );
-  });
-  return sections.filter(Boolean).join('\n\n');
-}
-
 /** Quotes the opening of the main text, for a question about all of it that no list answers. */
 function writeOpening({ sentences }: Source, maxWordCount: number): string {
-  const mainField = (sentences.find(({ isRough }) => !isRough) ?? sentences[0])?.field;
-  let wordCount = 0;
-  return sentences
-    .filter(({ field }) => field === mainField)
-    .filter(({ text }, index) => (wordCount += countWords(text)) <= maxWordCount || index === 0)
-    .map(({ text }) => toSentence(text))
-    .join(' ');
+  const mainField = (sentences.find(({ isLowAccuracy }) => !isLowAccuracy) ?? sentences[0])?.field;
+  const texts = sentences.filter(({ field }) => field === mainField).map(({ text }) => text);
+  const sentenceCount = Math.max(1, takeLeadingTexts(texts, maxWordCount).length);
+  return texts.slice(0, sentenceCount).map(toSentence).join(' ');
 }
 
 /** Returns what one item says in answer to the question, or an empty string. */
@@ -129,14 +96,18 @@ export function writePassage(source: SupportedSource, request: PassageRequest): 
     answerType?.label && !hasDetailTerms ? [createTerm(answerType.label, IMPORTANCE.noun)] : [];
   const writeDetail = () =>
     selectSentences(source, { ...request, terms: [...terms, ...labelTerms] }).join(' ');
+  // As in "how many calories in the pasta", where the item gives none.
+  const lacksSubject = source.missingTerms.some(
+    ({ word, importance }) => importance === IMPORTANCE.noun && word !== request.focusWord,
+  );
   const writeProse = () => {
     if (hasDetailTerms) return writeDetail();
-    return INSTRUCTION_CATEGORIES.has(source.category) || source.missingTerms.length === 0
-      ? writeOpening(source, maxWordCount)
-      : '';
+    if (INSTRUCTION_CATEGORIES.has(source.category) || source.missingTerms.length === 0)
+      return writeOpening(source, maxWordCount);
+    // The summary of an article on the subject is the nearest to advice that it has.
+    const isAdvice = kind === 'method' && source.category === 'article' && !lacksSubject;
+    return isAdvice ? writeOverview(source, request) : '';
   };
-  const isSubject = ({ word, importance }: QueryTerm) =>
-    importance === IMPORTANCE.noun && word !== request.focusWord;
   switch (kind) {
     case 'ingredients':
     case 'steps':
@@ -150,8 +121,7 @@ export function writePassage(source: SupportedSource, request: PassageRequest): 
       return answerType?.isReliable ? writeDetail() : writeOverview(source, request);
     case 'detail':
       if (hasDetailTerms || answerType?.isReliable) return writeDetail();
-      // Only the title matches: "how many calories in the pasta", where the item gives none.
-      if (source.missingTerms.some(isSubject)) return '';
+      if (lacksSubject) return '';
       return answerType ? writeDetail() : writeOverview(source, request);
   }
 }

@@ -1,7 +1,7 @@
 import { truncateText } from '../text/truncateText.js';
 import { splitLines } from './language/sentences.js';
 import { toLexeme, tokenizeWithVariants, type Token } from './language/tokenize.js';
-import type { ItemWithText } from './searchQueries.js';
+import type { ItemWithText } from './itemTextQueries.js';
 import type { Snippet } from './searchSchemas.js';
 
 const SNIPPET_LENGTH = 140;

@@ -75,6 +75,15 @@ export function parseQuery(text: string): ParsedQuery {
   return { words, terms, hasContentWords: contentWords.length > 0 };
 }
 
+export function getIntendedWord({ word, replacement }: QueryTerm): string {
+  return replacement ?? word;
+}
+
+/** False for a generic word and for a word that stands for a category. */
+export function isSpecificTerm({ importance, category }: QueryTerm): boolean {
+  return importance > IMPORTANCE.generic && !category;
+}
+
 export function listLexemes(terms: QueryTerm[]): string[] {
   return [...new Set(terms.flatMap((term) => [...term.lexemeWeights.keys()]))];
 }

@@ -2,7 +2,7 @@ import { CATEGORIES } from '../items/itemEnums.js';
 import { measureCategorySimilarity } from '../processing/category/classifyItem.js';
 import { collectLexemes } from './language/tokenize.js';
 import { matchesTerm } from './parseQuery.js';
-import type { TextScore } from './scoreText.js';
+import { sumShares, type TextScore } from './scoreText.js';
 import type { Candidate } from './searchQueries.js';
 import { computeCosine, decodeEmbedding } from './vectors.js';
 
@@ -10,6 +10,7 @@ import { computeCosine, decodeEmbedding } from './vectors.js';
 const WEIGHTS = { title: 0.4, similarity: 3, categoryDistance: 1.2 };
 
 export interface RankedItem extends TextScore {
+  title: string;
   /** The cosine between the query and the item's opening words. */
   similarity: number;
   score: number;
@@ -28,7 +29,7 @@ function measureTitleCoverage(title: string, { matchedTerms, coverage }: TextSco
   if (coverage === 0) return 0;
   const titleLexemes = collectLexemes(title);
   const titleTerms = matchedTerms.filter((term) => matchesTerm(term, titleLexemes));
-  return coverage * titleTerms.reduce((sum, { share }) => sum + share, 0);
+  return coverage * sumShares(titleTerms);
 }
 
 /** Combines words and meaning into one score, best first. Without `embedding`, words decide. */
@@ -54,7 +55,7 @@ export function rankCandidates(
         WEIGHTS.title * measureTitleCoverage(title, textScore) +
         WEIGHTS.similarity * similarity -
         WEIGHTS.categoryDistance * (categoryDistances?.get(category) ?? 0);
-      return { ...textScore, similarity, score };
+      return { ...textScore, title, similarity, score };
     })
     .sort((first, second) => second.score - first.score);
 }

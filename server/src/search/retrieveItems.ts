@@ -3,7 +3,7 @@ import { completeTerm, correctTerm } from './expandTerms.js';
 import { isEnglishWord } from './language/dictionary.js';
 import { resemblesEnglish } from './language/spelling.js';
 import { FILLER_WORDS, STOP_WORDS } from './language/wordLists.js';
-import { listLexemes, type ParsedQuery, type QueryTerm } from './parseQuery.js';
+import { getIntendedWord, listLexemes, type ParsedQuery, type QueryTerm } from './parseQuery.js';
 import { rankCandidates, type RankedItem } from './rankCandidates.js';
 import { isTermMatched, scoreText, weighTerms, type WeightedTerm } from './scoreText.js';
 import {
@@ -18,6 +18,8 @@ import type { TextEmbedder } from './textEmbedder.js';
 /** This many best items by text, and as many by meaning, receive a full score. */
 const CANDIDATE_COUNT = 150;
 const MAX_CORRECTED_TERM_COUNT = 4;
+/** A longer query is a sentence already. */
+const MAX_KEYWORD_COUNT = 4;
 
 export interface RetrievalServices {
   pool: Database;
@@ -78,10 +80,12 @@ async function matchText(
 /** Returns the query from its first content word on, corrected and without filler words. */
 function buildEmbeddingText({ words }: ParsedQuery, terms: QueryTerm[]): string {
   const keptWords = words.filter((word) => !FILLER_WORDS.has(word));
-  return keptWords
+  const phraseWords = keptWords
     .slice(keptWords.findIndex((word) => !STOP_WORDS.has(word)))
-    .map((word) => terms.find((term) => term.word === word)?.replacement ?? word)
-    .join(' ');
+    .map((word) => terms.find((term) => term.word === word)?.replacement ?? word);
+  const phrase = phraseWords.join(' ');
+  // The encoder is trained on sentences, and represents keywords better when they resemble one.
+  return phraseWords.length > MAX_KEYWORD_COUNT ? phrase : `${phrase}. all about ${phrase}.`;
 }
 
 /** Ranks the items of a scope by their words and their meaning. Serves both Search and Ask. */
@@ -101,9 +105,9 @@ export async function retrieveItems(
     .sort((first, second) => second.relevance - first.relevance);
 
   // The encoder maps names and nonsense to arbitrary vectors, which some item is always near.
-  const hasMeaning =
-    query.hasContentWords && terms.some((term) => resemblesEnglish(term.replacement ?? term.word));
-  const embedding = hasMeaning
+  const isEmbeddable =
+    query.hasContentWords && terms.some((term) => resemblesEnglish(getIntendedWord(term)));
+  const embedding = isEmbeddable
     ? await embedder.embedText(buildEmbeddingText(query, terms))
     : undefined;
   const candidates = await findCandidates(pool, scope, {

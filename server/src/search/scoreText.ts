@@ -42,6 +42,10 @@ export interface WeightedTerm extends QueryTerm {
   share: number;
 }
 
+export function sumShares(terms: WeightedTerm[]): number {
+  return terms.reduce((sum, { share }) => sum + share, 0);
+}
+
 /** `matches` must hold all items that match any term. */
 export function weighTerms(
   terms: QueryTerm[],

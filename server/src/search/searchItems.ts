@@ -3,7 +3,7 @@ import { buildSnippet } from './buildSnippet.js';
 import { listLexemes, parseQuery } from './parseQuery.js';
 import type { RankedItem } from './rankCandidates.js';
 import { retrieveItems, type RetrievalServices } from './retrieveItems.js';
-import { listItemsWithText } from './searchQueries.js';
+import { listItemsWithText } from './itemTextQueries.js';
 import type { SearchScope } from './searchScope.js';
 import type { SearchResult } from './searchSchemas.js';
 
@@ -13,7 +13,7 @@ const MAX_RELATED_RESULT_COUNT = 12;
 const STRONG_COVERAGE = 0.85;
 /** An item with less matches only a minor word of the query. */
 const MIN_COVERAGE = 0.25;
-const MIN_RELATED_SCORE = 0.55;
+const MIN_RELATED_SCORE = 0.4;
 /** As a share of the best score. Beside a clear match, only close items are worth showing. */
 const MIN_RELATIVE_SCORE = 0.45;
 

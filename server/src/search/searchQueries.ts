@@ -1,12 +1,8 @@
 import type { Database } from '../db/pool.js';
 import { queryRow, queryRows } from '../db/query.js';
 import type { Category } from '../items/itemEnums.js';
-import { ITEM_SUMMARY_COLUMNS, type ItemSummaryRow } from '../items/itemRows.js';
 import { buildAnyQuery, listScopeValues, SCOPED_ITEMS, type SearchScope } from './searchScope.js';
 import { encodeSigns } from './vectors.js';
-
-/** More than an hour of speech. Snippets and answers come from this much of each field. */
-const MAX_FIELD_LENGTH = 100_000;
 
 export interface CorpusStatistics {
   itemCount: number;
@@ -95,24 +91,4 @@ export async function listNewestItemIds(
     [...listScopeValues(scope), limit],
   );
   return rows.map((row) => row.id);
-}
-
-export type ItemWithText = ItemSummaryRow &
-  Record<'caption' | 'screen_text' | 'transcript' | 'page_text', string | null>;
-
-/** Returns those of `itemIds` that the user can see, in the same order. */
-export function listItemsWithText(
-  db: Database,
-  userId: string,
-  itemIds: string[],
-): Promise<ItemWithText[]> {
-  return queryRows(
-    db,
-    `SELECT ${ITEM_SUMMARY_COLUMNS}, caption, left(screen_text, $3) AS screen_text,
-       left(transcript, $3) AS transcript, left(page_text, $3) AS page_text
-     FROM visible_items($1) AS items
-     WHERE id = ANY($2)
-     ORDER BY array_position($2, id)`,
-    [userId, itemIds, MAX_FIELD_LENGTH],
-  );
 }

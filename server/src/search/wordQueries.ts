@@ -8,7 +8,7 @@ const MAX_SOURCE_COUNT = 200;
 /** With hundreds of operands, a GIN scan takes quadratic time and the planner avoids the index. */
 const WORDS_PER_QUERY = 50;
 
-/** Returns those of `words` that occur in the scope's items, commonest first. */
+/** Returns those of `words` that occur in the scope's items, most frequent first. */
 export async function findExistingWords(
   db: Database,
   scope: SearchScope,
@@ -38,7 +38,7 @@ export async function findExistingWords(
 
 /**
  * Lists the scope's words that start with `prefix`: first those of items that contain one of
- * `preferredLexemes`, then the commonest.
+ * `preferredLexemes`, then the most frequent.
  */
 export async function findWordsByPrefix(
   db: Database,

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { parseLists } from '../../src/search/language/lists.js';
 import { extractSentences } from '../../src/search/language/prose.js';
 import { splitSentences } from '../../src/search/language/sentences.js';
+import { listRelatedWords } from '../../src/search/language/thesaurus.js';
 
 describe('splitSentences', () => {
   it.each([
@@ -56,6 +57,11 @@ describe('parseLists', () => {
     });
   });
 
+  it('finds an ingredient that ends with an abbreviated unit', () => {
+    const ingredient = 'куриное филе без кожи - 4 шт.';
+    expect(parseLists(`Ingredients\n${ingredient}`).ingredients).toEqual([ingredient]);
+  });
+
   it('does not take exercises for ingredients', () => {
     expect(parseLists('10 squats\n20 lunges\n3 rounds').ingredients).toEqual([]);
   });
@@ -65,5 +71,20 @@ describe('parseLists', () => {
       ingredients: ['2 screws', 'a drill'],
       isRecipe: false,
     });
+  });
+});
+
+describe('listRelatedWords', () => {
+  it.each([
+    ['a synonym', 'couch', 'sofa'],
+    ['a synonym of the singular', 'couches', 'sofa'],
+    ['a broader word', 'espresso', 'coffee'],
+    ['a narrower word', 'cocktail', 'martini'],
+  ])('lists %s', (_name, word, expected) => {
+    expect(listRelatedWords(word)).toContain(expected);
+  });
+
+  it.each(['', 'zxqv', '新宿'])('lists nothing for %j', (word) => {
+    expect(listRelatedWords(word)).toEqual([]);
   });
 });

@@ -2,7 +2,15 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createFolder, joinFolder, saveItem } from '../support/actions.js';
 import { startTestServer } from '../support/testServer.js';
-import { BREAD, createItemFactory, MUSEUM, PASTA, RUNNING, search, SQUATS } from './support.js';
+import {
+  BREAD,
+  createItemFactory,
+  MUSEUM,
+  PASTA,
+  RUNNING,
+  searchItems,
+  SQUATS,
+} from './support.js';
 
 const server = await startTestServer();
 const addItem = createItemFactory(server);
@@ -43,12 +51,12 @@ describe('matching', () => {
     ['a Russian word in another case', 'СВЕКЛА', BORSCHT],
     ['a NUL character', 'lemon\u0000 pasta', PASTA],
   ])('finds an item by %s', async (_name, query, expected) => {
-    const [result] = await search(user, query);
+    const [result] = await searchItems(user, query);
     expect(result).toMatchObject({ match_type: 'text', item: { title: expected.title } });
   });
 
   it('finds an item by meaning and marks it as related', async () => {
-    const [result] = await search(user, 'citrus noodles');
+    const [result] = await searchItems(user, 'citrus noodles');
     expect(result).toMatchObject({
       match_type: 'related',
       snippet: null,
@@ -56,8 +64,12 @@ describe('matching', () => {
     });
   });
 
+  it('finds an item by the meaning of a well-known name', async () => {
+    expect(listTitles(await searchItems(user, 'europe'))[0]).toBe(MUSEUM.title);
+  });
+
   it('lists text matches before related items', async () => {
-    const matchTypes = (await search(user, 'flour')).map((result) => result.match_type);
+    const matchTypes = (await searchItems(user, 'flour')).map((result) => result.match_type);
     expect(matchTypes.join(' ')).toMatch(/^text( related)+$/);
   });
 
@@ -65,22 +77,22 @@ describe('matching', () => {
     const owner = await server.signIn();
     await addItem(owner, { title: 'Winter notes', pageText: 'We bought a kayak and some rope.' });
     await addItem(owner, { title: 'Kayak notes', pageText: 'We bought a boat and some rope.' });
-    expect(listTitles(await search(owner, 'kayak'))).toEqual(['Kayak notes', 'Winter notes']);
+    expect(listTitles(await searchItems(owner, 'kayak'))).toEqual(['Kayak notes', 'Winter notes']);
   });
 
   it.each(['', '?!', 'asdfgh', 'zxqv wkjh'])('returns nothing for %j', async (query) => {
-    expect(await search(user, query)).toEqual([]);
+    expect(await searchItems(user, query)).toEqual([]);
   });
 
   it('keeps to the requested category', async () => {
-    const results = await search(user, 'minutes', { category: 'fitness' });
+    const results = await searchItems(user, 'minutes', { category: 'fitness' });
     expect(new Set(results.map(({ item }) => item.category))).toEqual(new Set(['fitness']));
   });
 
   it('finds an unprocessed save by the words of its link', async () => {
     const owner = await server.signIn();
     const item = await saveItem(owner, { url: 'https://blog.example/quince-jelly' });
-    expect(await search(owner, 'quince')).toMatchObject([{ item: { id: item.id } }]);
+    expect(await searchItems(owner, 'quince')).toMatchObject([{ item: { id: item.id } }]);
   });
 
   it('indexes a 2 MB transcript of distinct tokens', async () => {
@@ -92,7 +104,7 @@ describe('matching', () => {
       (_, index) => `token${toLetters(20_000 + index)}`,
     );
     await addItem(owner, { kind: 'video', title: 'Long talk', transcript: tokens.join(' ') });
-    expect(listTitles(await search(owner, tokens[1_000]))).toEqual(['Long talk']);
+    expect(listTitles(await searchItems(owner, tokens[1_000]))).toEqual(['Long talk']);
   });
 
   it('answers any query without an error', async () => {
@@ -104,26 +116,30 @@ describe('matching', () => {
       .tuple(fc.array(fragment, { maxLength: 8 }), fc.constantFrom('', ' '))
       .map(([fragments, separator]) => fragments.join(separator));
     await fc.assert(
-      fc.asyncProperty(query, async (text) => void (await search(user, text))),
+      fc.asyncProperty(query, async (text) => void (await searchItems(user, text))),
       { numRuns: 150, seed: 1 },
     );
   });
 });
 
 describe('snippets', () => {
-  it('names the field and highlights each matched word', async () => {
-    const [{ snippet }] = await search(user, 'lunge squats');
+  it('names the field that matched', async () => {
+    const [{ snippet }] = await searchItems(user, 'lunge squats');
     expect(snippet.field).toBe('transcript');
+  });
+
+  it('highlights each matched word', async () => {
+    const [{ snippet }] = await searchItems(user, 'lunge squats');
     expect(listHighlightedWords(snippet)).toEqual(['squats', 'lunges']);
   });
 
   it('highlights the corrected word with its accents', async () => {
-    const [{ snippet }] = await search(user, 'musee carnavalt');
+    const [{ snippet }] = await searchItems(user, 'musee carnavalt');
     expect(listHighlightedWords(snippet)).toEqual(['Musée', 'Carnavalet']);
   });
 
   it('shows list lines without their bullets', async () => {
-    const [{ snippet }] = await search(user, 'flour');
+    const [{ snippet }] = await searchItems(user, 'flour');
     expect(snippet.text).toMatch(/^240 g flour · 1 teaspoon baking soda/);
   });
 });
@@ -132,7 +148,7 @@ describe('visibility', () => {
   it.each(['spaghetti', 'spagetti', 'spagh', 'citrus noodles'])(
     "does not find another user's item by %j",
     async (query) => {
-      expect(await search(await server.signIn(), query)).toEqual([]);
+      expect(await searchItems(await server.signIn(), query)).toEqual([]);
     },
   );
 
@@ -140,19 +156,27 @@ describe('visibility', () => {
     const other = await server.signIn();
     await addItem(other, { title: 'Notes', pageText: 'We run.' });
     // Through the first user's "running", the typo would reach the stem of "run".
-    expect(await search(other, 'runnng')).not.toContainEqual(
+    expect(await searchItems(other, 'runnng')).not.toContainEqual(
       expect.objectContaining({ match_type: 'text' }),
     );
   });
 
-  it('finds a shared item only while the user is a member', async () => {
+  async function sharePasta() {
     const [owner, member] = [await server.signIn(), await server.signIn()];
     const folder = await createFolder(owner);
     await joinFolder(member, folder);
     await addItem(owner, PASTA, { folder_id: folder.id });
-    expect(listTitles(await search(member, 'spagetti'))).toEqual([PASTA.title]);
+    return { member, folder };
+  }
 
+  it('finds a shared item', async () => {
+    const { member } = await sharePasta();
+    expect(listTitles(await searchItems(member, 'spagetti'))).toEqual([PASTA.title]);
+  });
+
+  it('does not find a shared item after the user has left its folder', async () => {
+    const { member, folder } = await sharePasta();
     await member.post(`/folders/${folder.id}/leave`).expect(204);
-    expect(await search(member, 'spaghetti')).toEqual([]);
+    expect(await searchItems(member, 'spaghetti')).toEqual([]);
   });
 });

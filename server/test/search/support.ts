@@ -63,7 +63,7 @@ export function createItemFactory(server) {
   };
 }
 
-export async function search(user, q, parameters = {}) {
+export async function searchItems(user, q, parameters = {}) {
   const response = await user
     .get('/search')
     .query({ q, ...parameters })
@@ -72,7 +72,7 @@ export async function search(user, q, parameters = {}) {
 }
 
 /** Returns the events of the stream, and the answer and the sources that they carry. */
-export async function ask(user, text) {
+export async function askQuestion(user, text) {
   const response = await user.post('/questions').send({ text }).buffer().expect(200);
   const events = Array.from(response.text.matchAll(/^event: (\w+)\ndata: (.*)\n\n/gm), (match) => ({
     event: match[1],

@@ -12,14 +12,14 @@ export function isEnglishWord(word: string): boolean {
   return !emptyDocument.isOOV(word);
 }
 
-/** Returns those of a sentence's `words` that act as a verb, an adjective or an adverb. */
+/** Returns those of a sentence's `words` that act as a verb, adjective, adverb or preposition. */
 export function findModifiers(words: string[]): Set<string> {
   // wink-nlp caches every unknown token forever, so each is replaced with a known noun.
   const sentence = words.map((word) => (isEnglishWord(word) ? word : 'thing')).join(' ');
   const tokens = nlp.readDoc(sentence).tokens();
   // eslint-disable-next-line @typescript-eslint/unbound-method -- wink-nlp compares it by identity.
   const tags = tokens.out(nlp.its.pos);
-  return new Set(tokens.out().filter((_, index) => /^(VERB|ADJ|ADV)$/.test(tags[index] ?? '')));
+  return new Set(tokens.out().filter((_, index) => /^(VERB|ADJ|ADV|ADP)$/.test(tags[index] ?? '')));
 }
 
 /**

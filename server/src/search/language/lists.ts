@@ -3,6 +3,7 @@ import { countWords, isTerminated } from './sentences.js';
 
 const MIN_LIST_LENGTH = 2;
 const MAX_INGREDIENT_WORD_COUNT = 30;
+const MIN_PROSE_WORD_COUNT = 7;
 const MAX_CAPTION_LINE_COUNT = 30;
 
 const STEP_PATTERN = /^(?:step (\d{1,2})\b[.):]?|(\d{1,2})(?:[.):](?!\d)| [-–]))\s*(\S.*)$/i;
@@ -20,6 +21,8 @@ const QUANTITY_LINE_PATTERN = new RegExp(
   String.raw`^(?!${NUMBER}(?:s|secs?|seconds?|mins?|minutes?|hours?|days?|°|[cf]\b|ingredients?|steps?)\b)${NUMBER}\p{L}|${NUMBER}${FOOD_UNIT}$`,
   'iu',
 );
+/** `flour - 200 g`, with a unit of any language. */
+const TRAILING_QUANTITY_PATTERN = new RegExp(` [-–—] ${NUMBER}`);
 const AMOUNT_PATTERN = new RegExp(
   String.raw`^(?:(?:${NUMBER}|/|${FOOD_UNIT}|(?:an?|x|to|of|about|plus|one|two|three|half|large|medium|small|heaped|heaping|level|whole|fresh(?:ly)?|finely|thinly|roughly|chopped|sliced|diced|minced|boneless,?|skinless|as needed|grated|packed)\b)\s*)+`,
   'i',
@@ -80,7 +83,8 @@ function findStepLines(lines: string[]): string[] {
 }
 
 function canBeIngredient(line: string): boolean {
-  const isProse = isTerminated(line) && countWords(line) > 6 && !QUANTITY_LINE_PATTERN.test(line);
+  const hasQuantity = QUANTITY_LINE_PATTERN.test(line) || TRAILING_QUANTITY_PATTERN.test(line);
+  const isProse = isTerminated(line) && countWords(line) >= MIN_PROSE_WORD_COUNT && !hasQuantity;
   const isShort = countWords(line) <= MAX_INGREDIENT_WORD_COUNT;
   return isShort && !isProse && !STEP_PATTERN.test(line) && !isHeading(line);
 }

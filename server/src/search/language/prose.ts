@@ -11,7 +11,7 @@ const FOOTNOTE_PATTERN = /\[(?:\d{1,3}|\?|citation needed|edit[ |\w]{0,20})\]/g;
 const GREETING_PATTERN =
   /^(?:(?:hi|hey|hello|yo|what['’]?s up|good (?:morning|evening))(?:,? (?:there|guys|everyone|everybody|all|y['’]?all|friends|folks|fam|besties|loves)\b[,.!]*|[,.!]+|$)|(?:okay|ok|alright|um|uh)\b[,.!]*(?: so\b,?)?)\s*/i;
 
-/** Requests for engagement, disclosures and page furniture: text that is not about the content. */
+/** Requests for engagement, disclosures and page controls: text that is not about the content. */
 const BOILERPLATE_PATTERN = new RegExp(
   [
     String.raw`\bfollow (?:me|us|along|@|for\b|my\b)`,

@@ -61,6 +61,12 @@ export function limitWords(text: string, maxWordCount: number): string {
   return `${head.replace(/[\s,;:.–—-]+$/, '')}…`;
 }
 
+/** Returns the leading `texts` that together have at most `maxWordCount` words. */
+export function takeLeadingTexts(texts: string[], maxWordCount: number): string[] {
+  let wordCount = 0;
+  return texts.filter((text) => (wordCount += countWords(text)) <= maxWordCount);
+}
+
 /** Leaves a word with inner capitals, such as `iPhone`, as it is. */
 export function capitalize(text: string): string {
   return text.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase());

@@ -1,4 +1,5 @@
 import { isEnglishWord, splitCompound } from './dictionary.js';
+import { isInThesaurus } from './thesaurus.js';
 import { isLatinWord } from './tokenize.js';
 
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
@@ -6,7 +7,7 @@ const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 const MIN_MISSPELLING_LENGTH = 6;
 
 /** Lists the strings at one transposition, insertion, deletion or substitution from `word`. */
-function listSingleEdits(word: string): string[] {
+export function listSingleEdits(word: string): string[] {
   const edits = new Set<string>();
   for (let index = 0; index <= word.length; index++) {
     const head = word.slice(0, index);
@@ -34,7 +35,7 @@ export function listSpellingCandidates(word: string): string[] {
 /** Whether the English sentence encoder can give `word` a meaning. */
 export function resemblesEnglish(word: string): boolean {
   if (!isLatinWord(word) || word.length < 3) return false;
-  if (isEnglishWord(word)) return true;
+  if (isEnglishWord(word) || isInThesaurus(word)) return true;
   if (word.length < MIN_MISSPELLING_LENGTH) return false;
   const parts = splitCompound(word);
   return (

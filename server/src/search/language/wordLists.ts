@@ -28,21 +28,22 @@ export const STOP_WORDS: ReadonlySet<string> = new Set(
 /** Words with which people refer to a save or to the act of finding it, not to its content. */
 export const FILLER_WORDS: ReadonlySet<string> = new Set(
   parseWords(`
-    ago anything bookmark bookmarked bookmarks clip clips earlier everything find found hey insta
-    instagram link links looking maybe mention mentioned please post posted posts recently recommend recommended explain explains explained talk talks talked reel
-    reels remember remind said save saved saves saw say says search seen show somebody someone
-    something somewhere stuff summarise summarize summary tell today tonight thing things think tiktok tiktoks tweet tweets twitter vid video
-    videos watched website yesterday
+    ago anything bookmark bookmarked bookmarks clip clips earlier everything explain explained
+    explains find found hey insta instagram link links looking maybe mention mentioned please post
+    posted posts recently recommend recommended reel reels remember remind said save saved saves saw
+    say says search seen show somebody someone something somewhere stuff summarise summarize summary
+    talk talked talks tell thing things think tiktok tiktoks today tonight tweet tweets twitter vid
+    video videos watched website yesterday
   `),
 );
 
 /** Nouns that are too general to identify a save, and words that name the fact being asked for. */
 export const GENERIC_WORDS: ReadonlySet<string> = new Set(
   parseWords(`
-    address amount best called cost costs date direction directions dude equipment get getting girl go goes
-    good guy idea ideas ingredient ingredients instruction instructions kind lady list long made
-    make man method name need needed often one ones person price quantity rid sort step steps take
-    takes temp temperature time tip tips type use used want way ways woman
+    address amount best called cost costs date direction directions dude equipment get getting girl
+    go goes good guy idea ideas ingredient ingredients instruction instructions kind lady list long
+    made make man method name need needed often one ones person price quantity rid sort step steps
+    take takes temp temperature time tip tips type use used want way ways woman
   `),
 );
 

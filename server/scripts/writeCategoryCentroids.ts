@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
-import { format, resolveConfig } from 'prettier';
 import { fileURLToPath } from 'node:url';
+import { format, resolveConfig } from 'prettier';
 import { createTextEmbedder } from '../src/search/textEmbedder.js';
 import examples from './categoryExamples.json' with { type: 'json' };
 

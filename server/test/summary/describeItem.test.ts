@@ -7,7 +7,11 @@ const describeText = (fields) =>
 
 const DAL_SCREEN_TEXT =
   'RED LENTIL DAL\n1 cup red lentils\n1 can coconut milk\n1. Fry the onion\n2. Simmer\n@cook';
-const ROUGH_SPEECH = { notice: 'low_accuracy_transcript', transcript: 'fry the union and simmer' };
+const LOW_ACCURACY_SPEECH = {
+  notice: 'low_accuracy_transcript',
+  transcript: 'fry the union and simmer',
+};
+const LAMP_TITLE = 'Nordlicht Stirnlampe Pro 400 Schwarz';
 const LEAD = 'The council voted on Monday to close the old bridge to cars.';
 
 describe('title', () => {
@@ -28,7 +32,11 @@ describe('title', () => {
       { caption: 'worth the wait', screenText: 'Casa Lupe\nopens at 7' },
       'Casa Lupe',
     ],
-    ['the author before a rough transcript', { ...ROUGH_SPEECH, author: 'Mia' }, 'Video by Mia'],
+    [
+      'the author before a low-accuracy transcript',
+      { ...LOW_ACCURACY_SPEECH, author: 'Mia' },
+      'Video by Mia',
+    ],
     ['the host when there is nothing else', { caption: '#fyp' }, 'Video from clips.example'],
   ])('is %s', (_name, fields, expected) => {
     expect(describeText(fields).title).toBe(expected);
@@ -36,8 +44,8 @@ describe('title', () => {
 });
 
 describe('summary', () => {
-  it('is written from the lists on screen when the transcript is rough', () => {
-    expect(describeText({ screenText: DAL_SCREEN_TEXT, ...ROUGH_SPEECH }).summary).toBe(
+  it('is written from the lists on screen when the transcript has low accuracy', () => {
+    expect(describeText({ screenText: DAL_SCREEN_TEXT, ...LOW_ACCURACY_SPEECH }).summary).toBe(
       'Red Lentil Dal: a recipe with red lentils and coconut milk. Fry the onion, then simmer.',
     );
   });
@@ -62,8 +70,8 @@ describe('summary', () => {
     );
   });
 
-  it('marks a rough transcript as such when there is no other text', () => {
-    expect(describeText(ROUGH_SPEECH).summary).toMatch(/says roughly: “Fry the union/);
+  it('marks a low-accuracy transcript as such when there is no other text', () => {
+    expect(describeText(LOW_ACCURACY_SPEECH).summary).toMatch(/says roughly: “Fry the union/);
   });
 
   it('skips the byline and the dateline of an article', () => {
@@ -85,6 +93,24 @@ describe('summary', () => {
     expect(describeText({ kind: 'page', title: 'Trail lamp', pageText }).summary).toBe(
       'Trail lamp: listed at $39. A rechargeable lamp that runs for twelve hours.',
     );
+  });
+
+  it.each([
+    ['a notice that does not name it', 'Versandkostenfrei ab 50 Euro bis zum Ende des Monats.'],
+    ['a line that repeats its title', `${LAMP_TITLE} kaufen. ${LAMP_TITLE} im Angebot.`],
+    ['a truncated preview', 'Die Stirnlampe leuchtet bis zu zwölf Stunden und...'],
+    ['a table row', 'Stirnlampe | Gurt, Kabel, Tasche und Anleitung liegen bei.'],
+  ])("skips %s on a product's page", (_name, line) => {
+    const paragraph = 'Diese Stirnlampe wiegt nur achtzig Gramm und ist wasserdicht.';
+    const pageText = `Price: €39\n${line}\n${paragraph}`;
+    expect(
+      describeText({ kind: 'page', categoryHint: 'product', title: LAMP_TITLE, pageText }).summary,
+    ).toBe(`${LAMP_TITLE}: listed at €39. ${paragraph}`);
+  });
+
+  it('joins steps in another language without an English word', () => {
+    const screenText = '1. Zwiebeln schneiden\n2. Linsen hinzugeben';
+    expect(describeText({ screenText }).summary).not.toContain('then');
   });
 
   it('is null for an item without text', () => {

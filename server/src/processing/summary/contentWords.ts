@@ -3,6 +3,8 @@ import { STOP_WORDS } from '../../search/language/wordLists.js';
 
 const MIN_INFORMATIVE_LEXEME_COUNT = 4;
 const MIN_TITLE_OVERLAP = 0.4;
+/** A number, or a word as short as the function words of most languages with an alphabet. */
+const MINOR_WORD_PATTERN = /^[\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Greek}]{1,2}$|^\d/u;
 
 function listContentLexemes(text: string): string[] {
   return listWords(text)
@@ -13,6 +15,17 @@ function listContentLexemes(text: string): string[] {
 /** Whether `sentence` says what the item with this title is. */
 export function namesSubject(sentence: string, title: string): boolean {
   return measureOverlap(title, sentence) >= MIN_TITLE_OVERLAP && !sentence.endsWith('?');
+}
+
+/** Whether `text` has any significant word of `title`, in whichever language. */
+export function mentionsTitleWord(text: string, title: string): boolean {
+  const titleWords = listWords(title).filter((word) => !MINOR_WORD_PATTERN.test(word));
+  return measureOverlap(titleWords.join(' '), text) > 0;
+}
+
+/** Whether every content word of `text` is in `title`. */
+export function repeatsTitle(text: string, title: string): boolean {
+  return measureOverlap(text, title) === 1;
 }
 
 /** False for a text such as "worth the wait", which says nothing about the content. */

@@ -1,7 +1,6 @@
 import { parseLists } from '../../search/language/lists.js';
 import { extractSentences } from '../../search/language/prose.js';
 import { capitalize, countWords, limitWords } from '../../search/language/sentences.js';
-
 import { STOP_WORDS } from '../../search/language/wordLists.js';
 import type { ItemText } from '../content.js';
 import { isInformative, measureOverlap } from './contentWords.js';

@@ -5,7 +5,7 @@ import { buildSearchIndex, type SearchIndex } from '../../search/searchIndex.js'
 import { truncateText } from '../../text/truncateText.js';
 import type { ItemText } from '../content.js';
 import { deriveTitle, isOriginTitle } from './deriveTitle.js';
-import { summarize } from './summarize.js';
+import { buildSummary } from './buildSummary.js';
 
 /** The title, the summary and the embedding depend only on the opening of each field. */
 const MAX_OPENING_LENGTH = 8_000;
@@ -50,11 +50,11 @@ function buildEmbeddingText(text: ItemText, title: string, summary: string | nul
 export function describeItem(text: ItemText): ItemDescription {
   const openings = takeOpenings(text);
   const title = deriveTitle(openings);
-  const summary = summarize(openings, title);
+  const summary = buildSummary(openings, title);
   return {
     title,
     summary,
-    // A summary without a description only repeats the other fields, in a frame of stock words.
+    // A summary without a description only repeats the other fields, inside a fixed template.
     searchIndex: buildSearchIndex({ ...text, title, summary: text.description ? summary : null }),
     embeddingText: buildEmbeddingText(openings, title, summary),
     isRecipe: [openings.caption, openings.screenText, openings.pageText]

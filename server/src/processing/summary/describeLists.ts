@@ -4,6 +4,7 @@ import {
   countWords,
   joinAsList,
   splitSentences,
+  takeLeadingTexts,
   toSentence,
 } from '../../search/language/sentences.js';
 import { listWords } from '../../search/language/tokenize.js';
@@ -19,7 +20,7 @@ const STAPLE_PATTERN =
   /\b(?:salt|water|black pepper|oil|baking (?:soda|powder))\b|^pepper$|^serv(?:es|ings?)$/;
 
 /** Returns "Subject: description.", or only the description when the subject is not a short name. */
-export function introduce(subject: string, description: string): string {
+export function prefixSubject(subject: string, description: string): string {
   const isName =
     countWords(subject) <= MAX_SUBJECT_WORD_COUNT &&
     !/[:!?…|]|\. /.test(subject) &&
@@ -29,8 +30,12 @@ export function introduce(subject: string, description: string): string {
 
 /** Returns the leading `entries` that fit in one sentence. */
 export function takeLeadingEntries(entries: string[]): string[] {
-  let wordCount = 0;
-  return entries.filter((entry) => (wordCount += countWords(entry)) <= MAX_LIST_WORD_COUNT);
+  return takeLeadingTexts(entries, MAX_LIST_WORD_COUNT);
+}
+
+function isMostlyEnglish(lines: string[]): boolean {
+  const words = listWords(lines.join(' ')).filter((word) => /^\p{L}{4}/u.test(word));
+  return words.filter(isEnglishWord).length >= words.length * MIN_ENGLISH_SHARE;
 }
 
 /** Returns no name for "creamy, salted peanut butter" or "juice of 1 lime", where it is cut short. */
@@ -49,9 +54,8 @@ export function describeIngredients({ ingredients, steps }: Lists): string {
   const names = lines
     .flatMap((line) => findCompleteName(line) ?? [])
     .filter((name) => !STAPLE_PATTERN.test(name));
-  const words = listWords([...names, ...steps].join(' ')).filter((word) => /^\p{L}{4}/u.test(word));
-  const isEnglish = words.filter(isEnglishWord).length >= words.length * MIN_ENGLISH_SHARE;
-  if (!isEnglish || names.length < 2) return `${lines.length} ingredients`;
+  if (!isMostlyEnglish([...names, ...steps]) || names.length < 2)
+    return `${lines.length} ingredients`;
   return joinAsList([...new Set(names)].slice(0, MAX_INGREDIENT_COUNT));
 }
 
@@ -69,12 +73,13 @@ export function describeSteps({ steps }: Lists): string | undefined {
   const separator = leadingClauses.some((clause) => clause.includes(',')) ? '; ' : ', ';
   if (leadingClauses.length < clauses.length)
     return toSentence(`${leadingClauses.join(separator)}…`);
+  if (!isMostlyEnglish(clauses)) return toSentence(clauses.join(separator));
   return toSentence(`${clauses.slice(0, -1).join(separator)}${separator}then ${clauses.at(-1)}`);
 }
 
 /** Returns "Lemon pasta: a recipe with linguine and lemons." or "Tie a tie: a guide in 4 steps." */
 export function describeLists(lists: Lists, subject: string): string | undefined {
-  if (lists.isRecipe) return introduce(subject, `a recipe with ${describeIngredients(lists)}`);
+  if (lists.isRecipe) return prefixSubject(subject, `a recipe with ${describeIngredients(lists)}`);
   const stepCount = lists.steps.length;
-  return stepCount > 1 ? introduce(subject, `a guide in ${stepCount} steps`) : undefined;
+  return stepCount > 1 ? prefixSubject(subject, `a guide in ${stepCount} steps`) : undefined;
 }

@@ -7,7 +7,7 @@ import {
   toSentence,
 } from '../../search/language/sentences.js';
 import type { ItemText } from '../content.js';
-import { isInformative, measureOverlap, namesSubject } from './contentWords.js';
+import { isInformative, namesSubject, repeatsTitle } from './contentWords.js';
 import { normalizeCapitals } from './deriveTitle.js';
 import { describeLists, describeSteps, takeLeadingEntries } from './describeLists.js';
 
@@ -26,7 +26,7 @@ function listSpokenSentences({ transcript = '', notice }: ItemText): string[] {
 
 function describeScreenLines(lines: string[], title: string): string | undefined {
   const entries = takeLeadingEntries(lines.map(normalizeCapitals));
-  if (entries.every((entry) => measureOverlap(entry, title) === 1)) return undefined;
+  if (entries.every((entry) => repeatsTitle(entry, title))) return undefined;
   // Overlays are mostly short phrases, which read well as sentences of their own.
   return entries.map(toSentence).join(' ');
 }
@@ -43,7 +43,7 @@ export function listPostSentences(text: ItemText, title: string): (string | unde
   const steps = describeSteps(lists);
   const captionSentences = captionLists.otherLines
     .flatMap(listContentSentences)
-    .filter((sentence) => !overview || measureOverlap(sentence, title) < 1);
+    .filter((sentence) => !overview || !repeatsTitle(sentence, title));
   const spokenSentences = listSpokenSentences(text);
   const needsScreenLines = !overview && spokenSentences.length === 0;
   const hasCaption = isInformative(captionSentences.join(' '));

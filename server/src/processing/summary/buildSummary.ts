@@ -27,13 +27,13 @@ function joinLeadingSentences(candidates: (string | undefined)[]): string {
 }
 
 /** Marks speech from the less accurate engine as such, for a video that has no other text. */
-function quoteRoughTranscript({ transcript = '' }: ItemText): string {
+function quoteLowAccuracyTranscript({ transcript = '' }: ItemText): string {
   const opening = limitWords(extractSentences(transcript).join(' '), SUFFICIENT_WORD_COUNT);
   return opening && `A video in which the speaker says roughly: “${toSentence(opening)}”`;
 }
 
 /** Returns at most 60 words, mostly the item's own leading sentences, or null if it has no text. */
-export function summarize(text: ItemText, title: string): string | null {
+export function buildSummary(text: ItemText, title: string): string | null {
   const [listMainSentences, listOtherSentences] =
     text.kind === 'page'
       ? [listPageSentences, listPostSentences]
@@ -44,7 +44,7 @@ export function summarize(text: ItemText, title: string): string | null {
     joinLeadingSentences(
       extractSentences([text.description, text.caption, text.pageText].join('\n')),
     ) ||
-    quoteRoughTranscript(text) ||
+    quoteLowAccuracyTranscript(text) ||
     null
   );
 }

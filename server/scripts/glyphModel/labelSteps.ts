@@ -1,5 +1,5 @@
 /** A glyph's class and its horizontal extent, measured in time steps. */
-export interface GlyphExtent {
+interface GlyphExtent {
   classIndex: number;
   start: number;
   end: number;

@@ -22,7 +22,7 @@ if (!photoDirectory) throw new Error('Usage: tsx scripts/glyphModel/main.ts <pho
 
 // onnxruntime reads the variable when it loads, so the import must follow the assignment.
 process.env.ORT_DISABLE_TELEMETRY = '1';
-const { loadRowEncoder } = await import('../../src/processing/screenText/textRecognizer.js');
+const { loadRowEncoder } = await import('../../src/processing/screenText/rowEncoder.js');
 const encodeRow = await loadRowEncoder();
 
 const photos = [];

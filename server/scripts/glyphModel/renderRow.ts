@@ -12,7 +12,7 @@ import { getRandomInteger, getRandomNumber, pickRandom } from './random.js';
 
 type Color = number[];
 
-export interface RenderedRow {
+interface RenderedRow {
   image: RgbImage;
   /** A box like the detector's, with random error. */
   box: TextBox;
@@ -102,7 +102,7 @@ async function renderCoverage(text: string, font: string, fontSize: number) {
 
 async function paintText(image: RgbImage, coverage: Uint8Array, fontSize: number) {
   const { width, height, pixels } = image;
-  const paint = (color: Color, getAlpha: (index: number) => number) => {
+  const blendColor = (color: Color, getAlpha: (index: number) => number) => {
     for (let index = 0; index < coverage.length; index++) {
       const alpha = Math.min(1, getAlpha(index));
       color.forEach((value, channel) => {
@@ -121,20 +121,20 @@ async function paintText(image: RgbImage, coverage: Uint8Array, fontSize: number
 
   const style = pickRandom(['outline', 'shadow', 'lightBox', 'colorBox']);
   if (style === 'outline') {
-    paint(dark, (index) => (blurred[index] ?? 0) / 25);
+    blendColor(dark, (index) => (blurred[index] ?? 0) / 25);
   } else if (style === 'shadow') {
     const shadowOffset = getRandomInteger(1, 3) * (width + 1);
     const opacity = getRandomNumber(0.6, 1.3);
-    paint(dark, (index) => (opacity * (blurred[index - shadowOffset] ?? 0)) / 255);
+    blendColor(dark, (index) => (opacity * (blurred[index - shadowOffset] ?? 0)) / 255);
   } else {
     const inset = fontSize * getRandomNumber(0.6, 0.9);
     const isInside = (position: number, length: number) =>
       position > inset && position < length - inset;
     const boxColor =
       style === 'lightBox' ? light : pickRandom([dark, [230, 50, 60], pickColor(0, 170)]);
-    paint(boxColor, (index) =>
+    blendColor(boxColor, (index) =>
       Number(isInside(index % width, width) && isInside(index / width, height)),
     );
   }
-  paint(style === 'lightBox' ? dark : light, (index) => (coverage[index] ?? 0) / 255);
+  blendColor(style === 'lightBox' ? dark : light, (index) => (coverage[index] ?? 0) / 255);
 }

@@ -5,7 +5,7 @@ import { computeDotProduct } from '../../src/processing/screenText/glyphModel.js
 const RIDGE = 0.15;
 
 /** The affine map `rows × (features − mean)`, after which features are nearly uncorrelated. */
-export interface Whitening {
+interface Whitening {
   mean: Float32Array;
   rows: Float32Array[];
 }

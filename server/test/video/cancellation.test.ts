@@ -1,8 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { execa, execaNode } from 'execa';
 import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
-import { createSpeechSource } from '../../benchmarks/video/generateVideo.js';
-import { READER_OPTIONS, setUpReader } from './support.js';
+import { READER_OPTIONS, setUpReader, SPOKEN_VIDEO } from './support.js';
 
 const { reader, createContext, createVideo, readGenerated } = setUpReader();
 const POLLING = { timeout: 100_000, interval: 100 };
@@ -14,7 +13,7 @@ beforeAll(async () => {
     width: 240,
     height: 240,
     overlays: [{ text: 'Long video' }],
-    audioSource: `${createSpeechSource('Pour the water into a large pan')},aloop=loop=-1:size=40000`,
+    audioSource: `${SPOKEN_VIDEO.audioSource},aloop=loop=-1:size=40000`,
   });
 });
 
@@ -66,9 +65,14 @@ test('runs its programs at a lowered priority', async () => {
   expect(new Set(processes.map(({ niceness }) => niceness > 0))).toEqual(new Set([true]));
 });
 
-test('stops its programs and rejects with the reason when aborted', async () => {
-  const { abort, isOwnProcess } = await startReading();
+test('rejects with the abort reason', async () => {
+  const { abort } = await startReading();
   expect(await abort()).toMatchObject({ message: 'item deleted' });
+});
+
+test('stops its programs when aborted', async () => {
+  const { abort, isOwnProcess } = await startReading();
+  await abort();
   await waitForExit(isOwnProcess);
 });
 

@@ -1,6 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { composePhotoText, composeVideoText } from '../../src/processing/screenText/composeText.js';
-import { createBlock, createRow } from './support.js';
+
+/** A row as the recogniser reports it, centred in a frame 720 pixels wide. */
+function createRow(text, centerY = 100, { minConfidence = 0.99, centerX = 360 } = {}) {
+  const box = { centerX, centerY, width: 20 * text.length + 20, height: 40, angle: 0 };
+  return { text, box, confidence: 0.95, minConfidence };
+}
+
+const createBlock = (...texts) => texts.map((text, index) => createRow(text, 100 + 50 * index));
 
 const composeLines = (...samples) => composeVideoText(samples)?.split('\n');
 const createUncertainRow = (text, centerY = 100) =>
@@ -129,14 +136,24 @@ describe('rows across frames', () => {
     const lines = ['1. Wash', '2. Peel', '1. Whisk', '2. Pour'];
     expect(composeLines(...lines.map((text) => [createRow(text)]))).toEqual(lines);
   });
+});
 
-  test('lists a watermark once, last, without its misreadings or the platform logo', () => {
-    const samples = [
-      [createRow('TikTok', 20), createRow('@green.kitchen', 60), createRow('Pea soup', 400)],
-      [createUncertainRow('qreen.kitcnen', 60)],
-      [createUncertainRow('@green.kitchem', 1200)],
-    ];
-    expect(composeLines(...samples)).toEqual(['Pea soup', '@green.kitchen']);
+describe('watermarks', () => {
+  const handle = createRow('@green.kitchen', 60);
+
+  test('lists an account handle last', () => {
+    expect(composeLines([handle, createRow('Pea soup', 400)])).toEqual(['Pea soup', handle.text]);
+  });
+
+  test.each([
+    ['at the same position', createUncertainRow('qreen.kitcnen', 60)],
+    ['at another position', createUncertainRow('@green.kitchem', 1200)],
+  ])('drops a misreading of the handle %s', (_name, misreading) => {
+    expect(composeLines([handle], [misreading])).toEqual([handle.text]);
+  });
+
+  test('drops a platform logo', () => {
+    expect(composeLines([createRow('TikTok', 20), handle])).toEqual([handle.text]);
   });
 });
 

@@ -9,7 +9,7 @@ const readScreenText = async (description, fileName?) =>
   (await readGenerated(description, fileName)).screenText;
 
 describe('videos', () => {
-  test('reads numbered steps in order and joins wrapped rows', async () => {
+  test('reads each numbered step as one line', async () => {
     const overlays = [
       { text: '1. Rinse the rice\nunder the tap', endSeconds: 4, y: 0.25 },
       { text: '2. Simmer it for\n20 minutes', startSeconds: 2, y: 0.7, style: 'whiteBox' },
@@ -45,26 +45,19 @@ describe('videos', () => {
     expect(await readScreenText({ overlays: [{ text: '⅝ inch bolt' }] })).toBe('[?] inch bolt');
   });
 
-  test('drops word-by-word captions and keeps a short label', async () => {
-    const captions = [
-      'HERE IS',
-      'WHAT',
-      'NOBODY',
-      'TELLS',
-      'YOU ABOUT',
-      'BAKING',
-      'GOOD',
-      'BREAD',
-    ].map((text, index) => ({
+  test('drops word-by-word captions', async () => {
+    const fragments = 'HERE IS,WHAT,NOBODY,TELLS,YOU ABOUT,BAKING,GOOD,BREAD'.split(',');
+    const overlays = fragments.map((text, index) => ({
       text,
       startSeconds: index / 2,
       endSeconds: (index + 1) / 2,
-      y: 0.8,
     }));
-    const label = { text: 'GARLIC', startSeconds: 1, endSeconds: 3, y: 0.2 };
-    expect(await readScreenText({ durationSeconds: 4, overlays: [...captions, label] })).toBe(
-      'GARLIC',
-    );
+    expect(await readScreenText({ durationSeconds: 4, overlays })).toBeUndefined();
+  });
+
+  test('keeps a short label that stays for two seconds', async () => {
+    const overlays = [{ text: 'GARLIC', startSeconds: 1, endSeconds: 3 }];
+    expect(await readScreenText({ durationSeconds: 4, overlays })).toBe('GARLIC');
   });
 
   test.each([

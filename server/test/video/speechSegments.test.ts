@@ -1,5 +1,5 @@
 import { execa } from 'execa';
-import { expect, test, vi } from 'vitest';
+import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { createSpeechSource } from '../../benchmarks/video/generateVideo.js';
 import { SAMPLE_RATE_HZ } from '../../src/processing/speech/speechRecognizer.js';
 import { SpeechSegmenter } from '../../src/processing/speech/speechSegments.js';
@@ -10,7 +10,7 @@ vi.hoisted(() => vi.stubEnv('ORT_DISABLE_TELEMETRY', '1'));
 const segmenter = new SpeechSegmenter();
 const SENTENCE = 'we will all be away in a warm and lonely land while you are on your own';
 
-async function synthesize(source) {
+async function synthesizeAudio(source) {
   const output = ['-ar', String(SAMPLE_RATE_HZ), '-ac', '1', '-f', 'f32le', '-'];
   const { stdout } = await execa('ffmpeg', ['-f', 'lavfi', '-i', source, ...output], {
     encoding: 'buffer',
@@ -28,16 +28,26 @@ async function measureSegmentSeconds(chunks) {
 }
 
 test('splits speech at a long pause', async () => {
-  const speech = await synthesize(createSpeechSource(SENTENCE));
+  const speech = await synthesizeAudio(createSpeechSource(SENTENCE));
   const pause = new Float32Array(30 * SAMPLE_RATE_HZ);
   expect(await measureSegmentSeconds([speech, pause, speech])).toHaveLength(2);
 });
 
-test('cuts unbroken speech into segments that fit Whisper, and loses none', async () => {
-  const speech = await synthesize(createSpeechSource(`${SENTENCE} and `.repeat(10)));
-  const durations = await measureSegmentSeconds([speech]);
-  expect(Math.max(...durations)).toBeLessThan(22);
-  expect(durations.reduce((sum, seconds) => sum + seconds)).toBeGreaterThan(
-    speech.length / SAMPLE_RATE_HZ - 1,
-  );
+describe('unbroken speech', () => {
+  let speech;
+  let durations;
+
+  beforeAll(async () => {
+    speech = await synthesizeAudio(createSpeechSource(`${SENTENCE} and `.repeat(10)));
+    durations = await measureSegmentSeconds([speech]);
+  });
+
+  test('is cut into segments that fit Whisper', () => {
+    expect(Math.max(...durations)).toBeLessThan(22);
+  });
+
+  test('is kept in full', () => {
+    const totalSeconds = durations.reduce((sum, seconds) => sum + seconds);
+    expect(totalSeconds).toBeGreaterThan(speech.length / SAMPLE_RATE_HZ - 1);
+  });
 });

@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll } from 'vitest';
-import { generateVideo } from '../../benchmarks/video/generateVideo.js';
+import { createSpeechSource, generateVideo } from '../../benchmarks/video/generateVideo.js';
 import { createMediaReader } from '../../src/processing/video/mediaReader.js';
 
 export const READER_OPTIONS = {
@@ -15,14 +15,14 @@ export const READER_OPTIONS = {
   },
 };
 
-export function createTemporaryDirectory() {
-  const directory = mkdtempSync(join(tmpdir(), 'tuckaway-video-test-'));
-  afterAll(() => rmSync(directory, { recursive: true, force: true }));
-  return directory;
-}
+export const SPOKEN_VIDEO = {
+  durationSeconds: 4,
+  audioSource: createSpeechSource('Pour the water into a large pan'),
+};
 
 export function setUpReader(options = {}) {
-  const directory = createTemporaryDirectory();
+  const directory = mkdtempSync(join(tmpdir(), 'tuckaway-video-test-'));
+  afterAll(() => rmSync(directory, { recursive: true, force: true }));
   const reader = createMediaReader({ ...READER_OPTIONS, ...options });
   afterAll(() => reader.close());
 
@@ -41,12 +41,3 @@ export function setUpReader(options = {}) {
 
   return { directory, reader, createContext, createVideo, readPath, readGenerated };
 }
-
-/** A row as the recogniser reports it, centred in a frame 720 pixels wide. */
-export function createRow(text, centerY = 100, { minConfidence = 0.99, centerX = 360 } = {}) {
-  const box = { centerX, centerY, width: 20 * text.length + 20, height: 40, angle: 0 };
-  return { text, box, confidence: 0.95, minConfidence };
-}
-
-export const createBlock = (...texts) =>
-  texts.map((text, index) => createRow(text, 100 + 50 * index));

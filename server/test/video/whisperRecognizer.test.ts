@@ -1,8 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
-import { createSpeechSource } from '../../benchmarks/video/generateVideo.js';
 import { SAMPLE_RATE_HZ } from '../../src/processing/speech/speechRecognizer.js';
 import { createWhisperRecognizer } from '../../src/processing/speech/whisperRecognizer.js';
-import { setUpReader } from './support.js';
+import { setUpReader, SPOKEN_VIDEO } from './support.js';
 
 // This process loads onnxruntime itself.
 vi.hoisted(() => vi.stubEnv('ORT_DISABLE_TELEMETRY', '1'));
@@ -18,22 +17,24 @@ const createDecoder = (text) =>
     return { text: ` ${tokens.join(' ')}`, tokens };
   });
 
-const transcribe = (decoder) =>
+const transcribeSegment = (decoder) =>
   createWhisperRecognizer(decoder).transcribeSegments(generateSegment(), '');
 
 test('decodes speech of normal speed once', async () => {
   const decoder = createDecoder('Boil the pasta.');
-  await transcribe(decoder);
+  await transcribeSegment(decoder);
   expect(decoder).toHaveBeenCalledOnce();
 });
 
 test('loses no words of speech that exceeds the token cap', async () => {
   const text = 'so first you take the eggs and then you whisk them up really fast with sugar';
-  expect(await transcribe(createDecoder(text))).toEqual([text]);
+  expect(await transcribeSegment(createDecoder(text))).toEqual([text]);
 });
 
 test('removes descriptions of sounds', async () => {
-  expect(await transcribe(createDecoder('[Music] Boil it. (sizzling) ♪'))).toEqual(['Boil it.']);
+  expect(await transcribeSegment(createDecoder('[Music] Boil it. (sizzling) ♪'))).toEqual([
+    'Boil it.',
+  ]);
 });
 
 const modelDirectory = process.env.WHISPER_MODEL_DIRECTORY;
@@ -42,8 +43,7 @@ describe('with the model in WHISPER_MODEL_DIRECTORY', () => {
   const { readGenerated } = setUpReader({ speech: { engine: 'whisper', modelDirectory } });
 
   test.runIf(modelDirectory)('transcribes a video', async () => {
-    const audioSource = createSpeechSource('Pour the water into a large pan');
-    expect(await readGenerated({ durationSeconds: 4, audioSource })).toMatchObject({
+    expect(await readGenerated(SPOKEN_VIDEO)).toMatchObject({
       transcript: expect.stringMatching(/water into a large/i),
       isLowAccuracy: false,
     });

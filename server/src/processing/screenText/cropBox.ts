@@ -17,8 +17,8 @@ export function cropBox(image: RgbImage, box: TextBox, { width, height }: Size):
     const across = ((row + 0.5) / height - 0.5) * box.height;
     for (let column = 0; column < width; column++) {
       const along = ((column + 0.5) / width - 0.5) * box.width;
-      const x = clamp(box.centerX + along * cos - across * sin - 0.5, image.width - 1);
-      const y = clamp(box.centerY + along * sin + across * cos - 0.5, image.height - 1);
+      const x = clampCoordinate(box.centerX + along * cos - across * sin - 0.5, image.width - 1);
+      const y = clampCoordinate(box.centerY + along * sin + across * cos - 0.5, image.height - 1);
       const topLeft = Math.floor(y) * rowLength + Math.floor(x) * CHANNEL_COUNT;
       const rightWeight = x - Math.floor(x);
       const bottomWeight = y - Math.floor(y);
@@ -33,7 +33,7 @@ export function cropBox(image: RgbImage, box: TextBox, { width, height }: Size):
   return { width, height, pixels };
 }
 
-function clamp(value: number, max: number): number {
+function clampCoordinate(value: number, max: number): number {
   return Math.max(0, Math.min(max, value));
 }
 

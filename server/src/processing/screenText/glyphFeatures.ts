@@ -1,4 +1,4 @@
-import { CHANNEL_COUNT, type RgbImage } from './rgbImage.js';
+import { computeLuma, type RgbImage } from './rgbImage.js';
 
 /** The recogniser emits one time step per this many input columns. */
 export const STEP_WIDTH = 8;
@@ -9,10 +9,11 @@ const ORIENTATION_COUNT = 6;
 const CELL_ROW_COUNT = ROW_HEIGHT / CELL_SIDE;
 const GRADIENT_FEATURE_COUNT = (STEP_WIDTH / CELL_SIDE) * CELL_ROW_COUNT * ORIENTATION_COUNT;
 const SAMPLED_CLASS_COUNT = 160;
+const FIRST_OTHER_CLASS = 50;
+const OTHER_CLASS_STRIDE = 103;
 export const FEATURE_COUNT = SAMPLED_CLASS_COUNT + GRADIENT_FEATURE_COUNT;
 
 const MIN_PROBABILITY = 1e-37;
-const LUMA_WEIGHTS = [0.3, 0.59, 0.11];
 
 /**
  * Selects the classes whose log-probabilities are features: the blank, the space, ASCII, and others
@@ -25,7 +26,7 @@ export function selectFeatureClasses(dictionary: string[]): number[] {
   );
   const otherClasses = Array.from(
     { length: SAMPLED_CLASS_COUNT },
-    (_value, index) => 50 + index * 103,
+    (_value, index) => FIRST_OTHER_CLASS + index * OTHER_CLASS_STRIDE,
   );
   return [0, dictionary.length + 1, ...asciiClasses, ...otherClasses].slice(0, SAMPLED_CLASS_COUNT);
 }
@@ -59,15 +60,11 @@ export function extractGlyphFeatures(
 }
 
 /** Histograms of oriented gradients, cell column by cell column. They ignore the text's colour. */
-function computeGradientHistograms({ width, height, pixels }: RgbImage): Float32Array {
-  const luma = new Float32Array(width * height).map((_zero, index) =>
-    LUMA_WEIGHTS.reduce(
-      (sum, weight, channel) => sum + weight * (pixels[index * CHANNEL_COUNT + channel] ?? 0),
-      0,
-    ),
-  );
+function computeGradientHistograms(row: RgbImage): Float32Array {
+  const { width, height } = row;
+  const luma = computeLuma(row);
   const histograms = new Float32Array((width / STEP_WIDTH) * GRADIENT_FEATURE_COUNT);
-  const addTo = (index: number, value: number) =>
+  const addToHistogram = (index: number, value: number) =>
     (histograms[index] = (histograms[index] ?? 0) + value);
 
   for (let y = 1; y < height - 1; y++) {
@@ -79,11 +76,11 @@ function computeGradientHistograms({ width, height, pixels }: RgbImage): Float32
       const orientation = (Math.atan2(gradientY, gradientX) / Math.PI + 1) * ORIENTATION_COUNT;
       const bin = Math.floor(orientation);
       const cell = Math.floor(x / CELL_SIDE) * CELL_ROW_COUNT + Math.floor(y / CELL_SIDE);
-      addTo(
+      addToHistogram(
         cell * ORIENTATION_COUNT + (bin % ORIENTATION_COUNT),
         magnitude * (1 - orientation + bin),
       );
-      addTo(
+      addToHistogram(
         cell * ORIENTATION_COUNT + ((bin + 1) % ORIENTATION_COUNT),
         magnitude * (orientation - bin),
       );

@@ -42,9 +42,9 @@ export class GlyphModel {
 
   runLayers(input: Float32Array): { hidden: Float32Array; probabilities: number[] } {
     const hidden = Float32Array.from(this.hiddenNeurons, (neuron) =>
-      Math.max(0, activate(neuron, input)),
+      Math.max(0, computeWeightedSum(neuron, input)),
     );
-    const logits = this.outputNeurons.map((neuron) => activate(neuron, hidden));
+    const logits = this.outputNeurons.map((neuron) => computeWeightedSum(neuron, hidden));
     const maxLogit = Math.max(...logits);
     const exponentials = logits.map((logit) => Math.exp(logit - maxLogit));
     const total = exponentials.reduce((sum, value) => sum + value);
@@ -68,7 +68,7 @@ export function splitIntoInputs(features: Float32Array): Float32Array[] {
   );
 }
 
-function activate(neuron: Float32Array, input: Float32Array): number {
+function computeWeightedSum(neuron: Float32Array, input: Float32Array): number {
   return computeDotProduct(neuron, input) + (neuron[input.length] ?? 0);
 }
 

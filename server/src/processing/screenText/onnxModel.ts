@@ -1,7 +1,7 @@
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { CHANNEL_COUNT, type RgbImage } from './rgbImage.js';
 
-export type RunModel = (image: RgbImage) => Promise<Float32Array>;
+type RunModel = (image: RgbImage) => Promise<Float32Array>;
 
 /** Loads a PP-OCR model. It runs on the calling thread, which leaves the other core to speech. */
 export async function loadOnnxModel(modelPath: string): Promise<RunModel> {

@@ -39,10 +39,11 @@ export function mayContainSymbol(steps: StepProbabilities): boolean {
 }
 
 function sumProbabilities(steps: StepProbabilities, glyphs: string[]): number {
-  const indexes = glyphs.map((glyph) => GLYPH_CLASSES.indexOf(glyph));
-  return steps
-    .flatMap((step) => indexes.map((index) => step[index] ?? 0))
-    .reduce((sum, value) => sum + value, 0);
+  let sum = 0;
+  for (const step of steps) {
+    for (const glyph of glyphs) sum += step[GLYPH_CLASSES.indexOf(glyph)] ?? 0;
+  }
+  return sum;
 }
 
 function addDiacritics(characters: DecodedCharacter[], steps: StepProbabilities) {
@@ -115,7 +116,7 @@ function replaceRun(characters: DecodedCharacter[], run: SymbolRun): DecodedChar
 
 function identifySymbol({ steps }: SymbolRun, replacedText: string) {
   const evidence = sumProbabilities(steps, SYMBOLS);
-  // The ends of a run show only a numerator or a denominator, so the steps' opinions multiply.
+  // The ends of a run show only a numerator or a denominator, so the steps' probabilities multiply.
   const scores = SYMBOLS.map((character) => {
     const logSum = steps.reduce((sum, step) => {
       const weight = sumProbabilities([step], SYMBOLS);

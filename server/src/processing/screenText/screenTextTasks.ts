@@ -1,39 +1,56 @@
 import sharp from 'sharp';
 import workerpool from 'workerpool';
+import { CoverSelector } from '../video/coverSelector.js';
+import { decodeFrames } from '../video/decodeFrames.js';
+import { decodeImage } from '../video/decodeImage.js';
+import type { MediaFile } from '../video/ffmpeg.js';
 import { lowerPriority } from '../video/mediaPriority.js';
+import type { VideoStream } from '../video/probeVideo.js';
 import { composePhotoText, composeVideoText } from './composeText.js';
-import { recognizeWithQuantity } from './quantities.js';
-import type { RgbImage } from './rgbImage.js';
-import { isInside, type TextBox, type TextRow } from './textBox.js';
-import { loadTextDetector } from './textDetector.js';
-import { loadTextRecognizer } from './textRecognizer.js';
+import { readSamples } from './readSamples.js';
+import { loadRowReader } from './rowReader.js';
+import type { TextRow } from './textBox.js';
 
-/** Bounds the time that a frame full of tiny text can take. The tallest rows are read. */
-const MAX_BOX_COUNT = 150;
+const PHOTO_DETECTION_PIXELS = 960 * 960;
+
+interface FramesInput {
+  file: MediaFile;
+  stream: VideoStream;
+  workingDirectory: string;
+}
 
 lowerPriority();
 sharp.cache(false);
 sharp.concurrency(1);
-const detectText = await loadTextDetector();
-const recognizeText = await loadTextRecognizer();
+const rowReader = await loadRowReader();
 
-async function readBoxes(input: { image: RgbImage; boxes: TextBox[] }): Promise<TextRow[]> {
-  const rows: TextRow[] = [];
-  for (const box of input.boxes) {
-    const row = await recognizeWithQuantity(recognizeText, input.image, box);
-    if (row) rows.push(row);
+/** A video stream that cannot be decoded has the duration 0 and no cover. */
+async function readFrames({ file, stream, workingDirectory }: FramesInput) {
+  const coverSelector = new CoverSelector();
+  let durationSeconds = 0;
+  async function* iterateFrames() {
+    for await (const frame of decodeFrames(file, stream)) {
+      durationSeconds++;
+      coverSelector.addFrame(frame);
+      yield frame;
+    }
   }
-  // An extended box may have taken in a quantity that was also detected by itself.
-  return rows.filter(({ box }) => !rows.some((other) => isInside(box, other.box)));
+
+  const screenText = composeVideoText(await readSamples(rowReader, iterateFrames()));
+  const coverPath = await coverSelector.writeCover(workingDirectory);
+  return { screenText, coverPath, durationSeconds };
 }
 
-async function readImage(input: { image: RgbImage; detectionPixels: number }): Promise<TextRow[]> {
-  const boxes = await detectText(input.image, input.detectionPixels);
-  boxes.sort((first, second) => second.height - first.height);
-  return readBoxes({ image: input.image, boxes: boxes.slice(0, MAX_BOX_COUNT) });
+async function readPhotos(paths: string[]): Promise<string | undefined> {
+  const rowsByImage: TextRow[][] = [];
+  for (const path of paths) {
+    const image = await decodeImage(path);
+    if (image) rowsByImage.push(await rowReader.readImage(image, PHOTO_DETECTION_PIXELS));
+  }
+  return composePhotoText(rowsByImage);
 }
 
-const tasks = { readImage, readBoxes, composeVideoText, composePhotoText };
+const tasks = { readFrames, readPhotos };
 export type ScreenTextTasks = typeof tasks;
 
 workerpool.worker(tasks);

@@ -9,7 +9,7 @@ const MAX_INPUT_SECONDS = 29;
 /** Whisper describes other sounds as "[Music]", "(applause)" or with note symbols. */
 const SOUND_ANNOTATION = /\[[^\]]*\]|\([^)]*\)|[♪♫]/g;
 
-export type DecodeSamples = (samples: Float32Array) => Promise<{ text: string; tokens: string[] }>;
+type DecodeSamples = (samples: Float32Array) => Promise<{ text: string; tokens: string[] }>;
 
 export function createWhisperRecognizer(decodeSamples: DecodeSamples): SpeechRecognizer {
   /** Fast speech can reach the token cap. Trailing silence raises the cap for a second pass. */

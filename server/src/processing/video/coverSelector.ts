@@ -1,7 +1,8 @@
 import { join } from 'node:path';
 import { CHANNEL_COUNT, toSharp, type RgbImage } from '../screenText/rgbImage.js';
 
-const SAMPLE_COUNT = 4096;
+const SAMPLE_COLUMN_COUNT = 64;
+const SAMPLE_COUNT = SAMPLE_COLUMN_COUNT ** 2;
 /** A frame with this standard deviation of brightness (0 to 255) is as good a cover as any. */
 const SUFFICIENT_CONTRAST = 40;
 /** A frame darker than this mean brightness is probably part of a fade. */
@@ -34,10 +35,14 @@ function scoreExposure({ width, height, pixels }: RgbImage): number {
   let sum = 0;
   let squareSum = 0;
   for (let sampleIndex = 0; sampleIndex < SAMPLE_COUNT; sampleIndex++) {
-    const x = Math.floor(((sampleIndex % 64) * width) / 64);
+    const x = Math.floor(((sampleIndex % SAMPLE_COLUMN_COUNT) * width) / SAMPLE_COLUMN_COUNT);
     const y = Math.floor((sampleIndex * height) / SAMPLE_COUNT);
     const offset = (y * width + x) * CHANNEL_COUNT;
-    const brightness = Math.max(...pixels.subarray(offset, offset + CHANNEL_COUNT));
+    const brightness = Math.max(
+      pixels[offset] ?? 0,
+      pixels[offset + 1] ?? 0,
+      pixels[offset + 2] ?? 0,
+    );
     sum += brightness;
     squareSum += brightness ** 2;
   }

@@ -1,6 +1,6 @@
 import { execa } from 'execa';
 import { ProcessingError } from '../processingError.js';
-import { lowerPriority } from './mediaPriority.js';
+import { MAX_DECODED_SECONDS } from './durationLimit.js';
 
 /** Self-contained containers only: playlists (hls, dash, concat) would open other files and URLs. */
 const ALLOWED_FORMATS = 'mov,matroska,avi,mpegts,mpeg,flv,ogg,asf,gif,mp3,aac,wav';
@@ -23,48 +23,43 @@ export function createUnreadableMediaError(stderr: string): ProcessingError {
   return new ProcessingError('unreadable_media', `The media file cannot be decoded: ${reason}`);
 }
 
-interface DecodeOptions {
+export interface MediaFile {
+  path: string;
+  /** The program that decodes the file. */
   ffmpegPath: string;
-  /** Input and output arguments. The output is standard output. */
-  ffmpegArguments: string[];
+}
+
+interface DecodeOptions {
+  streamIndex: number;
+  inputArguments?: string[];
+  outputArguments: string[];
   chunkByteLength: number;
-  signal?: AbortSignal;
 }
 
 /**
- * Yields ffmpeg's output in chunks of `chunkByteLength` bytes; only the last may be shorter.
+ * Yields one decoded stream in chunks of `chunkByteLength` bytes; only the last may be shorter.
  * ffmpeg blocks while the consumer is busy, and exits on a broken pipe if this process dies.
- * A decoding error after some output ends the stream, so a truncated file yields its intact part.
+ * A decoding error ends the output, so a damaged stream yields its intact part, which may be empty.
  */
-export async function* streamFfmpegOutput({
-  ffmpegPath,
-  ffmpegArguments,
-  chunkByteLength,
-  signal,
-}: DecodeOptions): AsyncGenerator<Uint8Array<ArrayBuffer>> {
+export async function* decodeStream(
+  { path, ffmpegPath }: MediaFile,
+  { streamIndex, inputArguments = [], outputArguments, chunkByteLength }: DecodeOptions,
+): AsyncGenerator<Uint8Array<ArrayBuffer>> {
   const ffmpeg = execa(
     ffmpegPath,
-    ['-nostdin', '-v', 'fatal', '-filter_threads', '1', ...ffmpegArguments, 'pipe:1'],
-    {
-      stdin: 'ignore',
-      buffer: { stdout: false },
-      cancelSignal: signal,
-      killSignal: 'SIGKILL',
-      reject: false,
-    },
+    [
+      ['-nostdin', '-v', 'quiet', '-filter_threads', '1'],
+      [...inputArguments, ...buildInputArguments(path)],
+      ['-map', `0:${streamIndex}`, '-t', String(MAX_DECODED_SECONDS)],
+      [...outputArguments, 'pipe:1'],
+    ].flat(),
+    { stdin: 'ignore', stderr: 'ignore', buffer: false, killSignal: 'SIGKILL', reject: false },
   );
-  if (ffmpeg.pid !== undefined) lowerPriority(ffmpeg.pid);
 
   try {
-    let hasOutput = false;
-    for await (const chunk of splitIntoChunks(ffmpeg.stdout, chunkByteLength)) {
-      hasOutput = true;
-      yield chunk;
-    }
+    yield* splitIntoChunks(ffmpeg.stdout, chunkByteLength);
     const result = await ffmpeg;
-    signal?.throwIfAborted();
     if (result.exitCode === undefined) throw new Error(result.shortMessage);
-    if (result.failed && !hasOutput) throw createUnreadableMediaError(result.stderr);
   } finally {
     ffmpeg.kill();
     await ffmpeg;

@@ -1,23 +1,20 @@
-import { Readable } from 'node:stream';
 import { TaskPool } from '../../tasks/taskPool.js';
 import { MAX_VIDEO_SECONDS, type AttemptContext, type DownloadedVideo } from '../content.js';
-import { ScreenTextReader } from '../screenText/screenTextReader.js';
+import type { ScreenTextTasks } from '../screenText/screenTextTasks.js';
 import type { SpeechTasks } from '../speech/speechTasks.js';
-import { CoverSelector } from './coverSelector.js';
-import { decodeFrames } from './decodeFrames.js';
-import { decodeImage } from './decodeImage.js';
-import { createUnreadableMediaError } from './ffmpeg.js';
+import { assertDurationWithinLimit } from './durationLimit.js';
+import { createUnreadableMediaError, type MediaFile } from './ffmpeg.js';
 import type { MediaReaderOptions } from './mediaTools.js';
-import { assertDurationWithinLimit, probeVideo, type VideoStream } from './probeVideo.js';
+import { probeVideo, type VideoStream } from './probeVideo.js';
 
 export { findMissingMediaTools, type MediaReaderOptions } from './mediaTools.js';
 
-/** Allows the longest video to be transcribed at half of real time on a loaded machine. */
-const SPEECH_TIMEOUT_MS = 2 * MAX_VIDEO_SECONDS * 1000;
-/** ffmpeg decodes this many frames ahead while OCR reads the current one. */
-const BUFFERED_FRAME_COUNT = 2;
+/** Allows a stream of the longest video to be read at a third of real time on a loaded machine. */
+const STREAM_TIMEOUT_MS = 3 * MAX_VIDEO_SECONDS * 1000;
+const PHOTO_TIMEOUT_MS = 180_000;
+const POOL_OPTIONS = { processCount: 1, environment: { ORT_DISABLE_TELEMETRY: '1' } };
 
-export interface VideoContent {
+interface VideoContent {
   transcript?: string;
   screenText?: string;
   /** A JPEG inside the working directory. */
@@ -34,45 +31,43 @@ export interface MediaReader {
   close(): Promise<void>;
 }
 
-/** Starts one OCR process and one speech process, which concurrent calls share. */
+/** Starts one OCR process and one speech process, which concurrent calls use in turn. */
 export function createMediaReader(options: MediaReaderOptions): MediaReader {
   const { ffmpegPath, ffprobePath, speech } = options;
-  const screenTextReader = new ScreenTextReader();
+  const screenTextPool = new TaskPool<ScreenTextTasks>({
+    ...POOL_OPTIONS,
+    moduleUrl: new URL('../screenText/screenTextTasks', import.meta.url),
+  });
   const speechPool = new TaskPool<SpeechTasks>({
+    ...POOL_OPTIONS,
     moduleUrl: new URL('../speech/speechTasks', import.meta.url),
-    processCount: 1,
-    environment: { ORT_DISABLE_TELEMETRY: '1' },
   });
 
   async function readFrames(
-    path: string,
+    file: MediaFile,
     stream: VideoStream | undefined,
-    context: AttemptContext,
+    { workingDirectory, signal }: AttemptContext,
   ) {
     if (!stream) return undefined;
-    const frames = decodeFrames(ffmpegPath, path, stream, context.signal);
-    const coverSelector = new CoverSelector();
-    async function* iterateFrames() {
-      for await (const frame of frames) {
-        coverSelector.addFrame(frame);
-        yield frame;
-      }
-    }
-    const bufferedFrames = Readable.from(iterateFrames(), { highWaterMark: BUFFERED_FRAME_COUNT });
-    const screenText = await screenTextReader.readFrames(bufferedFrames, context.signal);
-    return { screenText, coverPath: await coverSelector.writeCover(context.workingDirectory) };
+    const { durationSeconds, ...content } = await screenTextPool.run(
+      'readFrames',
+      { file, stream, workingDirectory },
+      { timeoutMs: STREAM_TIMEOUT_MS, signal },
+    );
+    assertDurationWithinLimit(durationSeconds);
+    return content;
   }
 
   async function readSpeech(
-    path: string,
+    file: MediaFile,
     streamIndex: number | undefined,
-    context: AttemptContext,
+    { workingDirectory, signal }: AttemptContext,
   ) {
     if (streamIndex === undefined) return undefined;
     const result = await speechPool.run(
       'transcribeAudio',
-      { ffmpegPath, path, streamIndex, speech, workingDirectory: context.workingDirectory },
-      { timeoutMs: SPEECH_TIMEOUT_MS, signal: context.signal },
+      { file, streamIndex, speech, workingDirectory },
+      { timeoutMs: STREAM_TIMEOUT_MS, signal },
     );
     assertDurationWithinLimit(result.durationSeconds);
     return result;
@@ -81,6 +76,7 @@ export function createMediaReader(options: MediaReaderOptions): MediaReader {
   return {
     async readVideo({ path, subtitleText }, { workingDirectory, signal }) {
       const { videoStream, audioStreamIndex } = await probeVideo(ffprobePath, path, signal);
+      const file = { path, ffmpegPath };
       const subtitles = subtitleText?.trim();
       const failureController = new AbortController();
       const context = {
@@ -88,8 +84,8 @@ export function createMediaReader(options: MediaReaderOptions): MediaReader {
         signal: AbortSignal.any([signal, failureController.signal]),
       };
       const branches = [
-        readFrames(path, videoStream, context),
-        readSpeech(path, subtitles ? undefined : audioStreamIndex, context),
+        readFrames(file, videoStream, context),
+        readSpeech(file, subtitles ? undefined : audioStreamIndex, context),
       ] as const;
 
       try {
@@ -110,17 +106,12 @@ export function createMediaReader(options: MediaReaderOptions): MediaReader {
     },
 
     readImages(paths, { signal }) {
-      async function* iterateImages() {
-        for (const path of paths) {
-          const image = await decodeImage(path);
-          if (image) yield image;
-        }
-      }
-      return screenTextReader.readImages(iterateImages(), signal);
+      const timeoutMs = paths.length * PHOTO_TIMEOUT_MS;
+      return screenTextPool.run('readPhotos', paths, { timeoutMs, signal });
     },
 
     async close() {
-      await Promise.all([screenTextReader.close(), speechPool.close()]);
+      await Promise.all([screenTextPool.close(), speechPool.close()]);
     },
   };
 }

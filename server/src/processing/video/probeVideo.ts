@@ -1,12 +1,9 @@
 import { execa } from 'execa';
 import { z } from 'zod';
-import { MAX_VIDEO_SECONDS } from '../content.js';
-import { ProcessingError } from '../processingError.js';
+import { assertDurationWithinLimit } from './durationLimit.js';
 import { buildInputArguments, createUnreadableMediaError } from './ffmpeg.js';
 
 const PROBE_TIMEOUT_MS = 30_000;
-/** Encoders pad a track by a fraction of a second, which must not put a video over the limit. */
-const DURATION_TOLERANCE_SECONDS = 1;
 
 const streamSchema = z.object({
   index: z.number(),
@@ -30,19 +27,9 @@ export interface VideoStream {
   height: number;
 }
 
-export interface VideoStreams {
+interface VideoStreams {
   videoStream?: VideoStream;
   audioStreamIndex?: number;
-}
-
-/** Also called while decoding, because a container's duration can be missing or false. */
-export function assertDurationWithinLimit(durationSeconds: number): void {
-  if (durationSeconds > MAX_VIDEO_SECONDS + DURATION_TOLERANCE_SECONDS) {
-    throw new ProcessingError(
-      'too_large',
-      `Video duration ${durationSeconds} s exceeds MAX_VIDEO_SECONDS ${MAX_VIDEO_SECONDS}`,
-    );
-  }
 }
 
 /** Selects the streams that a player would play. At least one of them is present. */

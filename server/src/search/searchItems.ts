@@ -13,7 +13,7 @@ const MAX_RELATED_RESULT_COUNT = 12;
 const STRONG_COVERAGE = 0.85;
 /** An item with less matches only a minor word of the query. */
 const MIN_COVERAGE = 0.25;
-const MIN_RELATED_SCORE = 0.4;
+const MIN_RELATED_SCORE = 0.6;
 /** As a share of the best score. Beside a clear match, only close items are worth showing. */
 const MIN_RELATIVE_SCORE = 0.45;
 

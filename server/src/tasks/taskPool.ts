@@ -7,6 +7,10 @@ import workerpool from 'workerpool';
 const MODULE_EXTENSION = extname(import.meta.url);
 const ENTRY_PATH = fileURLToPath(new URL(`./taskProcess${MODULE_EXTENSION}`, import.meta.url));
 const CLOSE_TIMEOUT_MS = 1_500;
+/** A worker keeps six task processes, and V8's default young generation takes 48 MB in each. */
+const NODE_ARGUMENTS = ['--max-semi-space-size=4'];
+/** A task runs on one thread, so glibc's arena per thread would only retain freed memory. */
+const BASE_ENVIRONMENT = { MALLOC_ARENA_MAX: '1' };
 
 type TaskMap<Tasks> = Record<keyof Tasks, (input: never) => unknown>;
 
@@ -42,9 +46,9 @@ export class TaskPool<Tasks extends TaskMap<Tasks>> {
       maxWorkers: processCount,
       forkArgs: [moduleUrl.href + MODULE_EXTENSION],
       forkOpts: {
-        execArgv: process.execArgv,
+        execArgv: [...NODE_ARGUMENTS, ...process.execArgv],
         serialization: 'advanced',
-        env: { ...process.env, ...environment },
+        env: { ...BASE_ENVIRONMENT, ...process.env, ...environment },
       },
     });
   }

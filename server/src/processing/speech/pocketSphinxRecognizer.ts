@@ -10,6 +10,7 @@ const SEARCH_ARGUMENTS = [
   ['-remove_silence', 'no'],
   ['-maxhmmpf', '3000'],
   ['-maxwpf', '10'],
+  ['-pl_weight', '4'],
   ['-fwdflat', 'no'],
 ].flat();
 const MAX_INT16 = 32_767;

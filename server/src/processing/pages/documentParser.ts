@@ -1,4 +1,4 @@
-import { TaskPool, TaskTimeoutError } from '../../tasks/taskPool.js';
+import { TaskPool } from '../../tasks/taskPool.js';
 import { sanitizeText } from '../../text/sanitizeText.js';
 import { truncateText } from '../../text/truncateText.js';
 import { ProcessingError } from '../processingError.js';
@@ -8,6 +8,7 @@ import {
   type PageFields,
   type ParsedPage,
 } from './parsedPage.js';
+import { toLimitError } from './parserErrors.js';
 import type { ParseTasks } from './parseTasks.js';
 
 const PARSE_TIMEOUT_MS = 20_000;
@@ -31,14 +32,6 @@ function limitFields(fields: PageFields): PageFields {
   };
 }
 
-/** A parser process receives SIGKILL at its memory limit. */
-function isResourceLimitError(error: unknown): boolean {
-  return (
-    error instanceof TaskTimeoutError ||
-    (error instanceof Error && error.message.includes('SIGKILL'))
-  );
-}
-
 /** Parses documents in child processes and turns each failure into a `ProcessingError`. */
 export class DocumentParser {
   private readonly pool = new TaskPool<ParseTasks>({
@@ -54,10 +47,7 @@ export class DocumentParser {
     const page = await this.pool
       .run(format, input, { timeoutMs: PARSE_TIMEOUT_MS, signal })
       .catch((cause: unknown) => {
-        if (!isResourceLimitError(cause)) throw cause;
-        throw new ProcessingError('too_large', 'Parsing exceeds its time or memory limit', {
-          cause,
-        });
+        throw toLimitError(cause, input.bytes.length) ?? cause;
       });
     switch (page.status) {
       case 'content':

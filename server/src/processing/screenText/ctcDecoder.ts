@@ -1,5 +1,8 @@
 /** The model underrates spaces, so one is inserted from this probability on. */
 const SPACE_THRESHOLD = 0.2;
+/** Between two letters it underrates them most. */
+const WORD_SPACE_THRESHOLD = 0.05;
+const TWO_LETTERS = /^\p{L}{2}$/u;
 const SUPPORTED_CHARACTER = /^[!-~°·•×¥£–—’“”ÉËÓÜàáäèéìíòóúü]$/;
 const BLANK_INDEX = 0;
 
@@ -40,7 +43,21 @@ export class CtcDecoder {
       if (current) characters.push(current);
       previous = current;
     }
-    return characters;
+    return this.insertWordSpaces(characters, output);
+  }
+
+  private insertWordSpaces(characters: DecodedCharacter[], output: Float32Array) {
+    return characters.flatMap((current, index) => {
+      const next = characters[index + 1];
+      if (!next || !TWO_LETTERS.test(current.character + next.character)) return current;
+      for (let stepIndex = current.stepIndex + 1; stepIndex < next.stepIndex; stepIndex++) {
+        const probability = output[(stepIndex + 1) * this.classCount - 1] ?? 0;
+        if (probability >= WORD_SPACE_THRESHOLD) {
+          return [current, { character: ' ', probability, stepIndex }];
+        }
+      }
+      return current;
+    });
   }
 
   private decodeStep(step: Float32Array, stepIndex: number): DecodedCharacter | undefined {

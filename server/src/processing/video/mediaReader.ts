@@ -1,18 +1,20 @@
 import { TaskPool } from '../../tasks/taskPool.js';
-import { MAX_VIDEO_SECONDS, type AttemptContext, type DownloadedVideo } from '../content.js';
+import type { AttemptContext, DownloadedVideo } from '../content.js';
 import type { ScreenTextTasks } from '../screenText/screenTextTasks.js';
 import type { SpeechTasks } from '../speech/speechTasks.js';
-import { assertDurationWithinLimit } from './durationLimit.js';
+import { assertDurationWithinLimit, getReadTimeoutMs } from './durationLimit.js';
 import { createUnreadableMediaError, type MediaFile } from './ffmpeg.js';
 import type { MediaReaderOptions } from './mediaTools.js';
 import { probeVideo, type VideoStream } from './probeVideo.js';
 
 export { findMissingMediaTools, type MediaReaderOptions } from './mediaTools.js';
 
-/** Allows a stream of the longest video to be read at a third of real time on a loaded machine. */
-const STREAM_TIMEOUT_MS = 3 * MAX_VIDEO_SECONDS * 1000;
 const PHOTO_TIMEOUT_MS = 180_000;
 const POOL_OPTIONS = { processCount: 1, environment: { ORT_DISABLE_TELEMETRY: '1' } };
+
+interface StreamContext extends AttemptContext {
+  timeoutMs: number;
+}
 
 interface VideoContent {
   transcript?: string;
@@ -46,13 +48,13 @@ export function createMediaReader(options: MediaReaderOptions): MediaReader {
   async function readFrames(
     file: MediaFile,
     stream: VideoStream | undefined,
-    { workingDirectory, signal }: AttemptContext,
+    { workingDirectory, signal, timeoutMs }: StreamContext,
   ) {
     if (!stream) return undefined;
     const { durationSeconds, ...content } = await screenTextPool.run(
       'readFrames',
       { file, stream, workingDirectory },
-      { timeoutMs: STREAM_TIMEOUT_MS, signal },
+      { timeoutMs, signal },
     );
     assertDurationWithinLimit(durationSeconds);
     return content;
@@ -61,13 +63,13 @@ export function createMediaReader(options: MediaReaderOptions): MediaReader {
   async function readSpeech(
     file: MediaFile,
     streamIndex: number | undefined,
-    { workingDirectory, signal }: AttemptContext,
+    { workingDirectory, signal, timeoutMs }: StreamContext,
   ) {
     if (streamIndex === undefined) return undefined;
     const result = await speechPool.run(
       'transcribeAudio',
       { file, streamIndex, speech, workingDirectory },
-      { timeoutMs: STREAM_TIMEOUT_MS, signal },
+      { timeoutMs, signal },
     );
     assertDurationWithinLimit(result.durationSeconds);
     return result;
@@ -75,13 +77,18 @@ export function createMediaReader(options: MediaReaderOptions): MediaReader {
 
   return {
     async readVideo({ path, subtitleText }, { workingDirectory, signal }) {
-      const { videoStream, audioStreamIndex } = await probeVideo(ffprobePath, path, signal);
+      const { videoStream, audioStreamIndex, durationSeconds } = await probeVideo(
+        ffprobePath,
+        path,
+        signal,
+      );
       const file = { path, ffmpegPath };
       const subtitles = subtitleText?.trim();
       const failureController = new AbortController();
       const context = {
         workingDirectory,
         signal: AbortSignal.any([signal, failureController.signal]),
+        timeoutMs: getReadTimeoutMs(durationSeconds),
       };
       const branches = [
         readFrames(file, videoStream, context),

@@ -30,6 +30,8 @@ export interface VideoStream {
 interface VideoStreams {
   videoStream?: VideoStream;
   audioStreamIndex?: number;
+  /** As the container states it. */
+  durationSeconds?: number;
 }
 
 /** Selects the streams that a player would play. At least one of them is present. */
@@ -56,7 +58,11 @@ export async function probeVideo(
   const video = decodableStreams.find(({ codec_type, width }) => codec_type === 'video' && width);
   const audio = decodableStreams.find(({ codec_type }) => codec_type === 'audio');
   if (!video && !audio) throw createUnreadableMediaError('no video or audio stream');
-  return { videoStream: video && toVideoStream(video), audioStreamIndex: audio?.index };
+  return {
+    videoStream: video && toVideoStream(video),
+    audioStreamIndex: audio?.index,
+    durationSeconds: format.duration,
+  };
 }
 
 function toVideoStream(stream: z.infer<typeof streamSchema>): VideoStream {

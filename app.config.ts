@@ -7,7 +7,7 @@ const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.tuckaway';
 const config: ExpoConfig = {
   name: 'Tuckaway',
   slug: 'tuckaway',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   // expo-share-intent uses the first scheme. The second receives Google's sign-in redirect.
   scheme: ['tuckaway', APPLICATION_ID],
